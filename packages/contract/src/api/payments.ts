@@ -1,0 +1,32 @@
+import * as z from 'zod';
+import { defineEndpoint } from './endpoint';
+import { centsSchema, idParamsSchema, idSchema } from './primitives';
+
+export const paymentSchema = z.object({
+  id: idSchema,
+  userId: idSchema,
+  bookingId: idSchema,
+  shareId: idSchema.nullable(),
+  amountCents: centsSchema,
+  providerRef: z.string().nullable(),
+  status: z.enum(['pending', 'approved', 'rejected', 'refunded']),
+  checkoutUrl: z
+    .string()
+    .nullable()
+    .describe('Null if the provider was unreachable; start another attempt'),
+  isCreditedToBalance: z
+    .boolean()
+    .describe('True if it was approved too late to pay its booking or share'),
+});
+export type Payment = z.infer<typeof paymentSchema>;
+
+export const paymentEndpoints = {
+  getPayment: defineEndpoint({
+    method: 'GET',
+    path: '/payments/:id',
+    summary: 'Get a payment after synchronizing it with the provider',
+    access: 'user',
+    params: idParamsSchema,
+    response: paymentSchema,
+  }),
+};

@@ -1,0 +1,41 @@
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+const MEBIBYTE = 1024 * 1024;
+
+export const MIN_PLAYER_COUNT = 1;
+export const MAX_PLAYER_COUNT = 12;
+export const BOOKING_HORIZON_DAYS = 90;
+export const HOLD_DURATION_MS = 10 * MINUTE_MS;
+export const PAYMENT_POLLING_TIMEOUT_MS = 2 * MINUTE_MS;
+export const MAX_PENDING_BOOKING_COUNT = 3;
+export const MAX_UNPAID_GROUP_COUNT = 1;
+
+export const MIN_SHARE_COUNT = 2;
+export const MAX_GROUP_DURATION_MS = 24 * HOUR_MS;
+export const MIN_GROUP_DURATION_MS = 30 * MINUTE_MS;
+export const GROUP_DEADLINE_LEAD_TIME_MS = 6 * HOUR_MS;
+export const GROUP_WARNING_LEAD_TIME_MS = HOUR_MS;
+export const GROUP_REMINDER_INTERVAL_MS = HOUR_MS;
+export const SHARE_CLAIM_DURATION_MS = 10 * MINUTE_MS;
+
+export const CHECK_IN_LEAD_TIME_MS = 30 * MINUTE_MS;
+export const CHECK_IN_GRACE_PERIOD_MS = 60 * MINUTE_MS;
+export const FINISH_PHOTO_MAX_SIDE_PX = 1600;
+
+export const MAX_REVIEW_LENGTH = 1000;
+export const REVIEW_EDIT_PERIOD_MS = 30 * DAY_MS;
+
+export const MIN_PASSWORD_LENGTH = 8;
+export const MAX_PASSWORD_LENGTH = 128;
+export const MAX_USER_NAME_LENGTH = 100;
+export const MAX_EMAIL_LENGTH = 254;
+
+export const DEFAULT_PAGE_SIZE = 20;
+export const MAX_PAGE_SIZE = 100;
+export const MAX_JSON_BODY_BYTES = 64 * 1024;
+export const MAX_IMAGE_BYTES = 15 * MEBIBYTE;
+export const MAX_IMAGE_PIXELS = 64_000_000;
+export const MAX_CATALOG_FILE_BYTES = 20 * MEBIBYTE;
+export const MAX_CATALOG_ROW_COUNT = 200_000;
