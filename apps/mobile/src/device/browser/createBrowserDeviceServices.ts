@@ -1,0 +1,38 @@
+import type { DeviceServices } from '../DeviceServices';
+import { cacheStorage } from './cacheStorage';
+import { CheckoutView } from './CheckoutView';
+import { createGoogleIdentity } from './createGoogleIdentity';
+import { deviceLocation } from './deviceLocation';
+import { fileCache } from './fileCache';
+import { linkOpener } from './linkOpener';
+import { networkState } from './networkState';
+import { PdfViewer } from './PdfViewer';
+import { photoStore } from './photoStore';
+import { qrScanner } from './qrScanner';
+import { secureStorage } from './secureStorage';
+import { shareSheet } from './shareSheet';
+
+interface BrowserSettings {
+  googleWebClientId: string | null;
+}
+
+export function createBrowserDeviceServices({
+  googleWebClientId,
+}: BrowserSettings): DeviceServices {
+  return {
+    secureStorage,
+    cacheStorage,
+    networkState,
+    locale: { getLanguageTag: () => navigator.language },
+    location: deviceLocation,
+    push: null,
+    qrScanner,
+    photoStore,
+    fileCache,
+    PdfViewer,
+    shareSheet,
+    linkOpener,
+    checkoutLauncher: { CheckoutView },
+    googleIdentity: googleWebClientId ? createGoogleIdentity(googleWebClientId) : null,
+  };
+}

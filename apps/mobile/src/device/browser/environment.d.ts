@@ -1,0 +1,2 @@
+/// <reference types="google.accounts" />
+/// <reference types="vite/client" />
