@@ -15,7 +15,14 @@ const INTL_MEMBERS_MISSING_IN_HERMES = [
 ];
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/.cache', '.data', '**/test-results', 'apps/mobile/{android,ios}']),
+  globalIgnores([
+    '**/dist',
+    '**/.cache',
+    '.data',
+    '**/test-results',
+    'apps/mobile/{android,ios}',
+    'apps/server/src/database/schema.ts',
+  ]),
   eslint.configs.recommended,
   { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: globals.node } },
   {

@@ -48,6 +48,7 @@ const notificationSchema = z.object({
   createdAt: instantSchema,
 });
 export type Notification = z.infer<typeof notificationSchema>;
+export type NotificationRefType = Notification['refType'];
 
 /** The data payload of a push message; FCM requires string values. */
 export const pushDataSchema = notificationSchema

@@ -22,10 +22,16 @@ export function createTextSchema(
     .meta({ minLength, maxLength });
 }
 
+/** ISO 8601 allows the year 0000, which PostgreSQL rejects. */
+function isSupportedYear(isoText: string): boolean {
+  return isoText.startsWith('2');
+}
+
 export const idSchema = z.guid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
-export const instantSchema = z.iso.datetime();
-export const dateSchema = z.iso.date().startsWith('2', 'year must be between 2000 and 2999');
+const YEAR_RANGE_MESSAGE = 'year must be between 2000 and 2999';
+export const instantSchema = z.iso.datetime().refine(isSupportedYear, YEAR_RANGE_MESSAGE);
+export const dateSchema = z.iso.date().refine(isSupportedYear, YEAR_RANGE_MESSAGE);
 export const centsSchema = z.int().nonnegative();
 export const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH).check(z.email());
 export const signedUrlSchema = z.object({ url: z.string(), expiresAt: instantSchema });

@@ -1,0 +1,5 @@
+import type { Command } from 'commander';
+import type { RunWithContext } from './context';
+
+export const COMMAND_REGISTRATIONS: ((program: Command, runWithContext: RunWithContext) => void)[] =
+  [];

@@ -1,0 +1,54 @@
+import { randomUUID } from 'node:crypto';
+import { MAX_JSON_BODY_BYTES, SERVER_TIME_HEADER } from '@escape-room/contract';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import type { Dependencies } from '../dependencies';
+import { ApiError } from './ApiError';
+import { handleError } from './errorHandler';
+
+export function createHttpServer({
+  config,
+  clock,
+  logger,
+}: Dependencies<'config' | 'clock' | 'logger'>): FastifyInstance {
+  const loggerInstance: FastifyBaseLogger = logger;
+  const server = Fastify({
+    loggerInstance,
+    // The default request log includes the URL, which can contain a token or a signature.
+    logController: new LogController({ disableRequestLogging: true }),
+    genReqId: () => randomUUID(),
+    bodyLimit: MAX_JSON_BODY_BYTES,
+    trustProxy: config.trustProxy,
+    frameworkErrors: handleError,
+  });
+
+  // Clients commonly send this Content-Type with the empty body of a route that takes none.
+  const parseJson = server.getDefaultJsonParser('error', 'error');
+  server.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => (body === '' ? done(null, undefined) : parseJson(request, body, done)),
+  );
+
+  server.addHook('onRequest', (_request, reply, done) => {
+    reply.header(SERVER_TIME_HEADER, clock.getCurrentTime().toISOString());
+    reply.header('cache-control', 'no-store');
+    done();
+  });
+  server.addHook('onResponse', (request, reply, done) => {
+    request.log.info(
+      {
+        method: request.method,
+        route: request.routeOptions.url,
+        statusCode: reply.statusCode,
+        durationMs: Math.round(reply.elapsedTime),
+      },
+      'request completed',
+    );
+    done();
+  });
+  server.setErrorHandler(handleError);
+  server.setNotFoundHandler((request) => {
+    throw new ApiError('not_found', `no ${request.method} route matches the URL`);
+  });
+  return server;
+}

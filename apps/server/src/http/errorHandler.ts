@@ -1,0 +1,36 @@
+import { HTTP_STATUS_BY_ERROR_CODE, type ErrorResponse } from '@escape-room/contract';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { hasSqlState } from '../database/sqlState';
+import { ApiError } from './ApiError';
+
+function convertToApiError(error: FastifyError, request: FastifyRequest): ApiError {
+  if (error instanceof ApiError) return error;
+  if (error.statusCode === 413) {
+    return new ApiError(
+      'payload_too_large',
+      `body must be at most ${request.routeOptions.bodyLimit} bytes`,
+    );
+  }
+  if (error.statusCode !== undefined && error.statusCode < 500) {
+    return new ApiError('invalid_input', error.message);
+  }
+  if (hasSqlState(error, 'lockNotAvailable')) {
+    return new ApiError('service_unavailable', 'database lock timeout');
+  }
+  return new ApiError('internal_error', `unexpected error in request ${request.id}`);
+}
+
+export function handleError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const { code, message, fieldErrors, retryAfterSeconds } = convertToApiError(error, request);
+  const statusCode = HTTP_STATUS_BY_ERROR_CODE[code];
+  if (statusCode >= 500) request.log.error({ err: error }, 'request failed');
+  if (retryAfterSeconds !== undefined) reply.header('retry-after', retryAfterSeconds);
+  reply
+    .code(statusCode)
+    .type('application/json')
+    .send({ error: { code, message, fieldErrors } } satisfies ErrorResponse);
+}

@@ -1,0 +1,14 @@
+import formBody from '@fastify/formbody';
+import type { FastifyInstance, RouteHandlerMethod } from 'fastify';
+
+/** Registers a public POST that accepts an HTML form; API routes accept JSON only. */
+export function registerFormRoute(
+  server: FastifyInstance,
+  path: string,
+  handleForm: RouteHandlerMethod,
+): void {
+  server.register(async (scope) => {
+    await scope.register(formBody);
+    scope.post(path, { config: { access: 'public' } }, handleForm);
+  });
+}

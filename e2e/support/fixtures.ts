@@ -1,0 +1,39 @@
+import { test as baseTest } from '@playwright/test';
+import { findFreePort, startServerProcess } from '../../apps/server/test/support/childProcesses';
+import { startSmtpServer } from '../../apps/server/test/support/smtpServer';
+import { createTestDatabase } from '../../apps/server/test/support/testDatabase';
+import { startBrowserAppServer } from './browserAppServer';
+
+export { expect } from '@playwright/test';
+
+/** Monday at 12:00 in Argentina. It differs from the browser's clock, which the app must not use. */
+const INITIAL_SERVER_TIME = '2027-01-11T15:00:00Z';
+
+// The tests of a worker share one database, so each creates its own users, city and rooms.
+export const test = baseTest.extend({
+  workerServer: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
+    async ({}, provideFixture) => {
+      const [testDatabase, smtpServer, port] = await Promise.all([
+        createTestDatabase(),
+        startSmtpServer(),
+        findFreePort(),
+      ]);
+      const browserAppServer = await startBrowserAppServer(`http://127.0.0.1:${port}`);
+      const server = await startServerProcess(testDatabase, smtpServer, {
+        PORT: port,
+        BROWSER_APP_URL: browserAppServer.url,
+        TZ: 'Pacific/Auckland',
+      });
+      await provideFixture({ ...server, browserAppUrl: browserAppServer.url });
+      await server.close();
+      await Promise.all([browserAppServer.close(), smtpServer.close(), testDatabase.close()]);
+    },
+    { scope: 'worker' },
+  ],
+  server: async ({ workerServer }, provideFixture) => {
+    await workerServer.clock.setCurrentTime(INITIAL_SERVER_TIME);
+    await provideFixture(workerServer);
+  },
+  baseURL: ({ server }, provideFixture) => provideFixture(server.browserAppUrl),
+});
