@@ -1,8 +1,8 @@
+import { createDeviceLocation } from '../createDeviceLocation';
 import type { DeviceServices } from '../DeviceServices';
 import { cacheStorage } from './cacheStorage';
 import { CheckoutView } from './CheckoutView';
 import { createGoogleIdentity } from './createGoogleIdentity';
-import { deviceLocation } from './deviceLocation';
 import { fileCache } from './fileCache';
 import { linkOpener } from './linkOpener';
 import { networkState } from './networkState';
@@ -24,7 +24,7 @@ export function createBrowserDeviceServices({
     cacheStorage,
     networkState,
     locale: { getLanguageTag: () => navigator.language },
-    location: deviceLocation,
+    location: createDeviceLocation(navigator.geolocation),
     push: null,
     qrScanner,
     photoStore,

@@ -1,0 +1,3 @@
+import 'intl-pluralrules';
+import 'react-native-get-random-values';
+import './abortSignalPolyfill';
