@@ -7,6 +7,7 @@ const MEBIBYTE = 1024 * 1024;
 export const MIN_PLAYER_COUNT = 1;
 export const MAX_PLAYER_COUNT = 12;
 export const BOOKING_HORIZON_DAYS = 90;
+export const MAX_ROOM_DURATION_MIN = 360;
 export const HOLD_DURATION_MS = 10 * MINUTE_MS;
 export const PAYMENT_POLLING_TIMEOUT_MS = 2 * MINUTE_MS;
 export const MAX_PENDING_BOOKING_COUNT = 3;
