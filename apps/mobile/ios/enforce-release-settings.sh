@@ -5,7 +5,7 @@ set -e
 
 # Defines NODE_BINARY.
 source "$REACT_NATIVE_PATH/scripts/xcode/with-environment.sh"
-"$NODE_BINARY" --import tsx "$SRCROOT/../scripts/checkReleaseSettings.mts" ios
+"$NODE_BINARY" --import tsx "$SRCROOT/../scripts/checkReleaseSettings.ts" ios
 
 # Only debug builds use cleartext, for Metro and the development server.
 plutil -replace NSAppTransportSecurity.NSAllowsLocalNetworking -bool NO \

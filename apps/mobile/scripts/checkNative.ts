@@ -4,7 +4,7 @@ import { mkdirSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { assertProductionModules } from './assertProductionModules';
 
-const APP_DIRECTORY = path.resolve(import.meta.dirname, '..');
+const APP_DIRECTORY = path.resolve(__dirname, '..');
 const REPOSITORY_ROOT = path.resolve(APP_DIRECTORY, '../..');
 const NODE_MODULES_DIRECTORY = path.join(REPOSITORY_ROOT, 'node_modules');
 const OUTPUT_DIRECTORY = path.join(APP_DIRECTORY, '.cache/check-native');

@@ -1,10 +1,11 @@
 // Gradle and Xcode run this for each release build, with the platform as the only argument.
 import { existsSync, readFileSync } from 'node:fs';
+import path from 'node:path';
 import releaseJson from '../release.json';
 import { parseReleaseSettings } from '../src/device/native/parseReleaseSettings';
-import { formatXcconfig, XCCONFIG_FILE } from './xcconfig.mts';
+import { formatXcconfig, XCCONFIG_FILE } from './xcconfig';
 
-const GOOGLE_SERVICES_FILE = new URL('../android/app/google-services.json', import.meta.url);
+const GOOGLE_SERVICES_FILE = path.join(__dirname, '../android/app/google-services.json');
 
 const platform = process.argv[2];
 const settings = parseReleaseSettings(releaseJson);

@@ -1,6 +1,7 @@
+import path from 'node:path';
 import type { ReleaseSettings } from '../src/device/native/parseReleaseSettings';
 
-export const XCCONFIG_FILE = new URL('../ios/ReleaseSettings.xcconfig', import.meta.url);
+export const XCCONFIG_FILE = path.join(__dirname, '../ios/ReleaseSettings.xcconfig');
 
 export function formatXcconfig({ apiUrl, google }: ReleaseSettings): string {
   const reversedClientId = google?.iosClientId?.split('.').reverse().join('.');
