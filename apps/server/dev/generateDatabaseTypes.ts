@@ -15,6 +15,15 @@ const CONTRACT_TYPE_NAMES = [
 ];
 
 const COLUMN_TYPE_OVERRIDES = {
+  // PostgreSQL reports every column of a view as nullable.
+  'booking_contributions.amount_cents': 'number',
+  'booking_contributions.booking_id': 'string',
+  'booking_contributions.refund_source_id': 'string',
+  'booking_contributions.refund_source_type': 'BalanceSourceType',
+  'booking_contributions.user_id': 'string',
+  'ticket_holders.booking_id': 'string',
+  'ticket_holders.user_id': 'string',
+
   'notifications.details': 'NotificationDetails',
   'notifications.kind': 'NotificationKind',
   'notifications.ref_type': 'NotificationRefType',
