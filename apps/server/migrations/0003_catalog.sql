@@ -77,7 +77,7 @@ CREATE TABLE slots (
   room_id uuid NOT NULL REFERENCES rooms,
   starts_at timestamptz NOT NULL,
   is_closed boolean NOT NULL DEFAULT false,
-  -- False for a slot that left the schedule while it was closed or a booking referred to it.
+  -- False once the slot has left the schedule; the row stays because bookings refer to it.
   is_scheduled boolean NOT NULL DEFAULT true,
   UNIQUE (room_id, starts_at)
 );

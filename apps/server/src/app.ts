@@ -1,6 +1,7 @@
 import { DAY_MS } from '@escape-room/contract';
 import type { FastifyInstance } from 'fastify';
 import type { AppDependencies } from './dependencies';
+import { createCatalogFeature } from './features/catalog/feature';
 import type { Feature } from './features/Feature';
 import { createHealthFeature } from './features/health/feature';
 import { authenticateToken } from './features/users/sessions';
@@ -13,6 +14,7 @@ import { resolvePackagePath } from './packagePath';
 const FEATURE_FACTORIES: ((dependencies: AppDependencies) => Feature)[] = [
   // Periodic jobs run in this order in JobRunner.runAllJobs.
   createHealthFeature,
+  createCatalogFeature,
 ];
 
 export interface App {

@@ -31,6 +31,11 @@ export function buildSlotInHorizonSql(currentTimeSql: string): string {
   return `slots.starts_at < ${buildDayStartSql(endDateSql)}`;
 }
 
+/** True once it is too late to book the slot. */
+export function buildSlotWithinNoticeSql(currentTimeSql: string): string {
+  return `slots.starts_at < ${currentTimeSql} + make_interval(mins => venues.minimum_notice_minutes)`;
+}
+
 /** A condition over `bookings`. A hold ends at hold_until, whether or not the expiry job has run. */
 export function buildBookingOccupiesSlotSql(currentTimeSql: string): string {
   return `bookings.status IN (${ACTIVE_STATUSES_SQL})
@@ -42,7 +47,7 @@ export function buildSlotOpenSql(currentTimeSql: string): string {
   // OFFSET 0 keeps each subquery an index probe per slot; as an anti-join it can be planned as a
   // scan of all the room's rows. MAX_ROOM_DURATION_MIN gives the bookings probe its lower bound.
   return `(rooms.active AND slots.is_scheduled AND NOT slots.is_closed
-    AND slots.starts_at >= ${currentTimeSql} + make_interval(mins => venues.minimum_notice_minutes)
+    AND NOT ${buildSlotWithinNoticeSql(currentTimeSql)}
     AND ${buildSlotInHorizonSql(currentTimeSql)}
     AND NOT EXISTS (
       SELECT FROM bookings
@@ -58,4 +63,17 @@ export function buildSlotOpenSql(currentTimeSql: string): string {
         AND closed_slots.starts_at > slots.starts_at - ${DURATION_SQL}
         AND closed_slots.starts_at < slots.starts_at + ${DURATION_SQL}
       OFFSET 0))`;
+}
+
+/** Joins the booking that holds or has booked the slot, if any, as `slot_booking`. */
+export function buildSlotBookingJoinSql(currentTimeSql: string): string {
+  return `LEFT JOIN LATERAL (
+    SELECT bookings.code,
+      CASE bookings.status WHEN 'pending_payment' THEN 'held' ELSE 'booked' END AS slot_status,
+      CASE bookings.status WHEN 'pending_payment' THEN bookings.hold_until END AS hold_until
+    FROM bookings
+    WHERE bookings.room_id = slots.room_id AND bookings.starts_at = slots.starts_at
+      AND ${buildBookingOccupiesSlotSql(currentTimeSql)}
+    LIMIT 1
+  ) AS slot_booking ON true`;
 }

@@ -1,0 +1,38 @@
+import type { Room } from '@escape-room/contract';
+import { definePreparedQuery } from '../../database/preparedQuery';
+import type { Dependencies } from '../../dependencies';
+import { createNotFoundError } from '../../http/ApiError';
+import { getPhotoUrls, getThumbnailUrl } from './photoUrls';
+
+const selectRoom = definePreparedQuery<
+  [roomId: string],
+  Omit<Room, 'photos' | 'thumbnailUrl'> & { photoHashes: string[] }
+>(
+  'select_room_with_venue',
+  `SELECT rooms.id, venue_id, rooms.name, type, difficulty, duration_min, min_players, max_players,
+     price_per_player_cents, currency, photo_hashes, rating_avg, rating_count, active,
+     json_build_object('es', description_es, 'en', description_en) AS description,
+     json_build_object(
+       'id', venues.id, 'name', venues.name, 'city', venues.city, 'country', country,
+       'address', address, 'lat', lat, 'lng', lng, 'placeId', place_id, 'phone', phone,
+       'timeZone', time_zone, 'cancellationCutoffHours', cancellation_cutoff_hours,
+       'minimumNoticeMinutes', minimum_notice_minutes
+     ) AS venue
+   FROM rooms JOIN venues ON venues.id = rooms.venue_id
+   WHERE rooms.id = $1`,
+);
+
+/** Also returns an inactive room, to which tickets and saved lists still link. */
+export async function getRoom(
+  { database, config }: Dependencies<'database' | 'config'>,
+  roomId: string,
+): Promise<Room> {
+  const [row] = await selectRoom(database, roomId);
+  if (!row) throw createNotFoundError('room', roomId);
+  const { photoHashes, ...room } = row;
+  return {
+    ...room,
+    photos: getPhotoUrls(config.publicUrl, photoHashes),
+    thumbnailUrl: getThumbnailUrl(config.publicUrl, photoHashes),
+  };
+}

@@ -1,0 +1,149 @@
+import { createHash } from 'node:crypto';
+import { BOOKING_HORIZON_DAYS, idSchema, type RoomSearchQuery } from '@escape-room/contract';
+import * as z from 'zod';
+import { definePreparedQuery } from '../../database/preparedQuery';
+import type { Dependencies } from '../../dependencies';
+import { createPage, decodeCursor } from '../../http/pagination';
+import { buildIsoInstantSql } from './instantSql';
+import { buildRoomSummarySql } from './roomSummarySql';
+import { buildLocalDateSql, buildSlotOnDateSql, buildSlotOpenSql } from './slotAvailability';
+
+const NEXT_SLOT_COUNT = 3;
+const EARTH_DIAMETER_KM = 12_742;
+
+const cursorSchema = z.tuple([z.number(), idSchema]);
+
+/** Adds a statement parameter and returns the SQL expression that reads it. */
+type BindParameter = (value: unknown, sqlType: string) => string;
+
+interface SortOrder {
+  /** Joins `rooms` and `venues` in result order, so that LIMIT ends the scan. */
+  fromSql: string;
+  sortValueSql: string;
+  direction: 'ASC' | 'DESC';
+  distanceSql: string;
+}
+
+interface SearchRow {
+  id: string;
+  sortValue: number;
+  cardJson: string;
+}
+
+const RATING_ORDER: SortOrder = {
+  fromSql: 'rooms, LATERAL (SELECT * FROM venues WHERE id = rooms.venue_id OFFSET 0) AS venues',
+  sortValueSql: 'rooms.rating_avg',
+  direction: 'DESC',
+  distanceSql: 'NULL',
+};
+
+function createDistanceOrder(latSql: string, lngSql: string, cityKeySql?: string): SortOrder {
+  const latSineSql = `sin(radians(lat - ${latSql}) / 2)`;
+  const lngSineSql = `sin(radians(lng - ${lngSql}) / 2)`;
+  const haversineSql = `${latSineSql} ^ 2 + cos(radians(lat)) * cos(radians(${latSql})) * ${lngSineSql} ^ 2`;
+  return {
+    fromSql: `(
+      SELECT *, ${EARTH_DIAMETER_KM} * asin(sqrt(least(1, ${haversineSql}))) AS distance_km
+      FROM venues ${cityKeySql ? `WHERE city_key = ${cityKeySql}` : ''}
+      ORDER BY distance_km
+    ) AS venues, LATERAL (SELECT * FROM rooms WHERE venue_id = venues.id OFFSET 0) AS rooms`,
+    sortValueSql: 'venues.distance_km',
+    direction: 'ASC',
+    distanceSql: 'round(venues.distance_km * 100) / 100',
+  };
+}
+
+/** Evaluated once, so that a date on which every room is closed does not probe every room. */
+function buildDateHasSlotsSql(dateSql: string, currentTimeSql: string): string {
+  return `EXISTS (
+    SELECT FROM (SELECT DISTINCT time_zone FROM venues) AS venues
+    WHERE ${dateSql} - ${buildLocalDateSql(currentTimeSql)} BETWEEN 0 AND ${BOOKING_HORIZON_DAYS}
+      AND (
+        SELECT max(starts_at) FROM slots
+        WHERE is_scheduled AND NOT is_closed AND ${buildSlotOnDateSql(dateSql)}
+      ) >= ${currentTimeSql})`;
+}
+
+/** The text depends on which filters are set and never on their values. */
+function buildSearchSql(
+  { city, type, players, date, lat, lng, cursor, limit }: RoomSearchQuery,
+  publicUrl: string,
+  currentTime: Date,
+  bindParameter: BindParameter,
+): string {
+  const currentTimeSql = bindParameter(currentTime, 'timestamptz');
+  const cityKeySql = city && `(SELECT normalize_search_text(${bindParameter(city, 'text')}))`;
+  // Rounding prevents an underflow error when the haversine squares a difference such as 1e-300.
+  const bindDegrees = (degrees: number): string => bindParameter(degrees.toFixed(7), 'float8');
+  const { fromSql, sortValueSql, direction, distanceSql } =
+    lat === undefined || lng === undefined
+      ? RATING_ORDER
+      : createDistanceOrder(bindDegrees(lat), bindDegrees(lng), cityKeySql);
+
+  const roomConditions = ['rooms.active'];
+  const slotConditions = ['slots.room_id = rooms.id', buildSlotOpenSql(currentTimeSql)];
+  if (cityKeySql) roomConditions.push(`rooms.city_key = ${cityKeySql}`);
+  if (type) roomConditions.push(`rooms.type = ${bindParameter(type, 'room_type')}`);
+  if (players) {
+    roomConditions.push(
+      `${bindParameter(players, 'integer')} BETWEEN rooms.min_players AND rooms.max_players`,
+    );
+  }
+  if (date) {
+    const dateSql = bindParameter(date, 'date');
+    slotConditions.push(buildSlotOnDateSql(dateSql));
+    roomConditions.push(
+      'next_slots.list IS NOT NULL',
+      buildDateHasSlotsSql(dateSql, currentTimeSql),
+    );
+  }
+  const sortKey = decodeCursor(cursor, cursorSchema);
+  if (sortKey) {
+    roomConditions.push(
+      `(${sortValueSql}, rooms.id) ${direction === 'ASC' ? '>' : '<'}
+        (${bindParameter(sortKey[0], 'float8')}, ${bindParameter(sortKey[1], 'uuid')})`,
+    );
+  }
+
+  return `
+    SELECT rooms.id, ${sortValueSql} AS sort_value, row_to_json(card)::text AS card_json
+    FROM ${fromSql},
+      LATERAL (
+        SELECT json_agg(slot) AS list FROM (
+          SELECT slots.id, ${buildIsoInstantSql('slots.starts_at')} AS "startsAt" FROM slots
+          WHERE ${slotConditions.join(' AND ')}
+          ORDER BY slots.starts_at LIMIT ${NEXT_SLOT_COUNT}
+        ) AS slot
+      ) AS next_slots,
+      LATERAL (
+        SELECT ${buildRoomSummarySql(bindParameter(publicUrl, 'text'))},
+          ${distanceSql} AS "distanceKm", coalesce(next_slots.list, '[]') AS "nextSlots"
+      ) AS card
+    WHERE ${roomConditions.join(' AND ')}
+    ORDER BY ${sortValueSql} ${direction}, rooms.id ${direction}
+    LIMIT ${bindParameter(limit + 1, 'integer')}`;
+}
+
+/** Returns a page of RoomSearchResult as JSON text. */
+export async function searchRooms(
+  { database, config, clock }: Dependencies<'database' | 'config' | 'clock'>,
+  query: RoomSearchQuery,
+): Promise<string> {
+  const parameters: unknown[] = [];
+  // A subquery hides the value from the planner. No custom plan then looks cheaper than the
+  // generic one, so PostgreSQL stops planning each execution, which costs more than running it.
+  const bindParameter: BindParameter = (value, sqlType) =>
+    `(SELECT $${parameters.push(value)}::${sqlType})`;
+  const text = buildSearchSql(query, config.publicUrl, clock.getCurrentTime(), bindParameter);
+  const selectRows = definePreparedQuery<unknown[], SearchRow>(
+    `search_rooms_${createHash('sha256').update(text).digest('base64url')}`,
+    text,
+  );
+  const { items, nextCursor } = createPage(
+    await selectRows(database, ...parameters),
+    query.limit,
+    (row) => [row.sortValue, row.id],
+    (row) => row.cardJson,
+  );
+  return `{"items":[${items.join()}],"nextCursor":${JSON.stringify(nextCursor)}}`;
+}
