@@ -1,0 +1,75 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { DehydratedState, InfiniteData, QueryKey } from '@tanstack/react-query';
+import type {
+  AsyncStorage,
+  PersistedClient,
+  PersistQueryClientProviderProps,
+} from '@tanstack/react-query-persist-client';
+import { PERSISTED_ENDPOINTS, type PersistedEndpoint } from './persistedEndpoints';
+import { isPagedQueryKey } from './queryKeys';
+
+type DehydratedQuery = DehydratedState['queries'][number];
+
+const WRITE_THROTTLE_MS = 250;
+
+function findPersistedEndpoint(queryKey: QueryKey): PersistedEndpoint | undefined {
+  return PERSISTED_ENDPOINTS.find(({ endpoint }) => endpoint.path === queryKey[0]);
+}
+
+function truncatePages(
+  { pages, pageParams }: InfiniteData<unknown>,
+  maxPageCount: number,
+): InfiniteData<unknown> {
+  return { pages: pages.slice(0, maxPageCount), pageParams: pageParams.slice(0, maxPageCount) };
+}
+
+/** Keeps the data of a query whose last refetch failed, and drops that failure. */
+function prepareQuery(query: DehydratedQuery, maxPageCount: number): DehydratedQuery {
+  const data = isPagedQueryKey(query.queryKey)
+    ? truncatePages(query.state.data as InfiniteData<unknown>, maxPageCount)
+    : query.state.data;
+  return {
+    ...query,
+    state: { ...query.state, data, status: 'success', error: null, fetchFailureReason: null },
+  };
+}
+
+function serializeClient(client: PersistedClient): string {
+  const queries = PERSISTED_ENDPOINTS.flatMap(({ endpoint, maxQueryCount, maxPageCount = 1 }) =>
+    client.clientState.queries
+      .filter(({ queryKey }) => queryKey[0] === endpoint.path)
+      .sort((left, right) => right.state.dataUpdatedAt - left.state.dataUpdatedAt)
+      .slice(0, maxQueryCount)
+      .map((query) => prepareQuery(query, maxPageCount)),
+  );
+  return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
+}
+
+function matchesContract({ queryKey, state: { data } }: DehydratedQuery): boolean {
+  const schema = findPersistedEndpoint(queryKey)?.endpoint.response;
+  const responses = isPagedQueryKey(queryKey) ? (data as InfiniteData<unknown>).pages : [data];
+  return responses.every((response) => schema?.safeParse(response).success);
+}
+
+/** After an app update, drops only the responses whose shape has changed. */
+function deserializeClient(serializedClient: string): PersistedClient {
+  const client = JSON.parse(serializedClient) as PersistedClient;
+  const queries = client.clientState.queries.filter(matchesContract);
+  return { ...client, clientState: { queries, mutations: [] } };
+}
+
+export function createPersistOptions(
+  storage: AsyncStorage,
+): PersistQueryClientProviderProps['persistOptions'] {
+  return {
+    persister: createAsyncStoragePersister({
+      storage,
+      key: 'queries',
+      throttleTime: WRITE_THROTTLE_MS,
+      serialize: serializeClient,
+      deserialize: deserializeClient,
+    }),
+    maxAge: Infinity,
+    dehydrateOptions: { shouldDehydrateQuery: ({ state }) => state.data !== undefined },
+  };
+}

@@ -1,0 +1,15 @@
+import { createContext, useContext, type Context } from 'react';
+
+/** Returns a context and a hook that reads it and throws if no provider is mounted. */
+export function createRequiredContext<Value>(name: string): [Context<Value | null>, () => Value] {
+  const context = createContext<Value | null>(null);
+  context.displayName = name;
+
+  function useRequiredValue(): Value {
+    const value = useContext(context);
+    if (value === null) throw new Error(`${name} has no provider above this component`);
+    return value;
+  }
+
+  return [context, useRequiredValue];
+}

@@ -1,0 +1,5 @@
+import { createRequiredContext } from '../createRequiredContext';
+import type { DeviceServices } from './DeviceServices';
+
+export const [DeviceServicesContext, useDeviceServices] =
+  createRequiredContext<DeviceServices>('DeviceServicesContext');

@@ -1,0 +1,35 @@
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import { Suspense, type ReactElement } from 'react';
+import { LoadingState } from '../ui/LoadingState';
+import type { MainParamList } from './routes';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<MainParamList>();
+
+/** The screen draws its own backdrop and animation over the previous screen. */
+const SHEET_OPTIONS: NativeStackNavigationOptions = {
+  presentation: 'transparentModal',
+  animation: 'none',
+  contentStyle: { backgroundColor: 'transparent' },
+};
+
+/**
+ * A screen with a large dependency is registered through React.lazy, to keep it out of the
+ * browser's first load. For the same reason Checkout mounts its own GestureHandlerRootView.
+ */
+export function MainStack(): ReactElement {
+  return (
+    <Stack.Navigator
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        ...(route.name === 'Checkout' && SHEET_OPTIONS),
+      })}
+      screenLayout={({ children }) => <Suspense fallback={<LoadingState />}>{children}</Suspense>}
+    >
+      <Stack.Screen name="Tabs" component={Tabs} />
+    </Stack.Navigator>
+  );
+}

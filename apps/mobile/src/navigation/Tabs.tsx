@@ -1,0 +1,61 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import Bell from 'lucide-react-native/icons/bell';
+import Compass from 'lucide-react-native/icons/compass';
+import Heart from 'lucide-react-native/icons/heart';
+import Ticket from 'lucide-react-native/icons/ticket';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ProfileScreen } from '../features/profile/ProfileScreen';
+import { Icon } from '../ui/Icon';
+import { createThemedStyles, MIN_TOUCH_TARGET, spacing, typography, useTheme } from '../ui/theme';
+import type { TabParamList } from './routes';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+const ICON_BY_TAB = {
+  Explore: Compass,
+  Saved: Heart,
+  Tickets: Ticket,
+  Notifications: Bell,
+  Profile: UserRound,
+};
+const TAB_BAR_HEIGHT = MIN_TOUCH_TARGET + spacing.md;
+
+/** Stays mounted for the whole session, so it also calls the hooks that work in the background. */
+export function Tabs(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Tab.Navigator
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        title: t(`common.tabs.${route.name}`),
+        tabBarIcon: ({ focused }) => (
+          <Icon
+            icon={ICON_BY_TAB[route.name]}
+            size="lg"
+            color={focused ? 'accentText' : 'textMuted'}
+          />
+        ),
+        tabBarInactiveTintColor: colors.textMuted,
+        tabBarLabelPosition: 'below-icon',
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: styles.label,
+        tabBarBadgeStyle: styles.badge,
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+      })}
+    >
+      <Tab.Screen name="Profile" component={ProfileScreen} />
+    </Tab.Navigator>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  label: { fontFamily: 'System', fontWeight: '600', lineHeight: typography.caption.lineHeight },
+  badge: { color: colors.onAccent, fontWeight: '600' },
+}));

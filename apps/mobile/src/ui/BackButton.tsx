@@ -1,0 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from './IconButton';
+
+export function BackButton({ variant }: { variant?: 'overlay' }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon={ArrowLeft}
+      variant={variant}
+      accessibilityLabel={t('common.back')}
+      onPress={() => navigation.goBack()}
+    />
+  );
+}

@@ -1,0 +1,68 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from './IconButton';
+import { RowLabel, rowStyles } from './RowLabel';
+import { Text } from './Text';
+import { spacing } from './theme';
+
+interface StepperProps {
+  label: string;
+  description?: string;
+  value: number;
+  min: number;
+  max: number;
+  /** Replaces the number, for a value such as 0 that means "any". */
+  valueText?: string;
+  isDisabled?: boolean;
+  onChange: (value: number) => void;
+}
+
+export function Stepper({
+  label,
+  description,
+  value,
+  min,
+  max,
+  valueText,
+  isDisabled = false,
+  onChange,
+}: StepperProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View role="group" aria-label={label} style={rowStyles.row}>
+      <RowLabel label={label} description={description} />
+      <View style={styles.controls}>
+        <IconButton
+          icon={Minus}
+          variant="outlined"
+          accessibilityLabel={t('common.decrease', { label })}
+          isDisabled={isDisabled || value <= min}
+          onPress={() => onChange(value - 1)}
+        />
+        <Text aria-live="polite" isBold isTabular align="center" style={styles.value}>
+          {valueText ?? value}
+        </Text>
+        <IconButton
+          icon={Plus}
+          variant="outlined"
+          accessibilityLabel={t('common.increase', { label })}
+          isDisabled={isDisabled || value >= max}
+          onPress={() => onChange(value + 1)}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    marginRight: -spacing.xs,
+  },
+  value: { minWidth: spacing.xxl },
+});

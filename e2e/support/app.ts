@@ -1,0 +1,43 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+import { TEST_PASSWORD } from '../../apps/server/test/support/factories';
+
+/** Fills and submits the sign-in form, in either language. */
+export async function submitSignInForm(page, email, password = TEST_PASSWORD) {
+  await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  await page.getByRole('textbox', { name: /^(Password|Contraseña)$/ }).fill(password);
+  await page.getByRole('button', { name: /^(Sign in|Ingresar)$/ }).click();
+}
+
+/** Signs in a user from createTestUser, then opens path if it is given. */
+export async function signIn(page, user, path = undefined) {
+  await page.goto('/sign-in');
+  await submitSignInForm(page, user.email);
+  await expect(page.getByRole('tab', { name: /Profile|Perfil/ })).toBeVisible();
+  if (path) await page.goto(path);
+}
+
+/** Makes the API unreachable for page, and returns the function that restores it. */
+export async function blockApi(page, server) {
+  const urlPattern = `${server.url}/**`;
+  await page.route(urlPattern, (route) => route.abort());
+  return () => page.unroute(urlPattern);
+}
+
+/** Returns everything that the app has stored in the browser, as one string. */
+export async function readDeviceStorage(page) {
+  return JSON.stringify(await page.context().storageState({ indexedDB: true }));
+}
+
+/** Cache writes are throttled, so call this before a reload that must find text offline. */
+export async function waitUntilStored(page, text) {
+  await expect.poll(() => readDeviceStorage(page)).toContain(text);
+}
+
+export async function expectNoSeriousAxeViolations(page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  const descriptions = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+  expect(descriptions).toEqual([]);
+}

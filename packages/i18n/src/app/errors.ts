@@ -1,0 +1,98 @@
+import type { Translations } from '../translations';
+
+const en = {
+  titles: {
+    offline: "You're offline",
+    unreachable: "We can't reach the server",
+    not_found: "We couldn't find it",
+    generic: 'Something went wrong',
+  },
+  codes: {
+    offline: 'This needs an internet connection. Connect and try again.',
+    unreachable: "We couldn't connect. Try again in a moment.",
+    invalid_input: "Some details aren't valid. Check them and try again.",
+    invalid_image: "We couldn't read that image. Try another photo.",
+    invalid_reset_token: 'That link has expired or was already used. Ask for a new one.',
+    terms_required: 'Accept the terms to create your account.',
+    unauthorized: 'Your session has ended. Sign in again.',
+    invalid_credentials: 'The email or password is incorrect.',
+    forbidden: "Your account doesn't have access to this.",
+    invalid_signed_url: "That link isn't valid. Try again.",
+    expired_signed_url: 'That link has expired. Try again.',
+    not_found: 'It no longer exists, or it belongs to another account.',
+    email_taken: 'This email already has an account. Sign in or reset your password.',
+    password_required: "Enter your account's password to link Google.",
+    idempotency_key_reused: "We couldn't process that request. Try again.",
+    slot_unavailable: 'Someone just took this time. Pick another one.',
+    price_changed: 'The price has changed. Check the new total before confirming.',
+    amount_below_minimum: 'The amount left to pay is below the minimum we can charge.',
+    too_many_pending_bookings:
+      'You have too many unpaid bookings. Pay or cancel one in Tickets first.',
+    too_many_unpaid_groups:
+      'You already have a group with no payments. Pay your share or cancel it in Tickets first.',
+    booking_not_payable: 'This booking can no longer be paid.',
+    booking_not_confirmed: "This booking isn't confirmed.",
+    booking_not_checked_in: 'Check this booking in first.',
+    booking_not_completed: "You can do this once you've played.",
+    cancellation_not_allowed: 'This booking can no longer be cancelled.',
+    split_unavailable: "It's too close to the game to split the payment.",
+    group_closed: 'This group has closed',
+    share_already_paid: "You've already paid your share.",
+    no_share_available: 'Others are paying every remaining share. Check again in a few minutes.',
+    review_edit_period_ended: 'This review can no longer be edited.',
+    payload_too_large: "That's too large to send.",
+    rate_limited: 'Too many attempts. Wait a while and try again.',
+    internal_error: "That didn't work. Try again in a moment.",
+    service_unavailable: "The service isn't available right now. Try again in a moment.",
+  },
+};
+
+const es: Translations<typeof en> = {
+  titles: {
+    offline: 'Estás sin conexión',
+    unreachable: 'El servidor no responde',
+    not_found: 'No lo encontramos',
+    generic: 'Algo salió mal',
+  },
+  codes: {
+    offline: 'Para esto necesitás internet. Conectate y probá de nuevo.',
+    unreachable: 'No pudimos conectarnos. Probá de nuevo en un momento.',
+    invalid_input: 'Hay datos que no son válidos. Revisalos y probá de nuevo.',
+    invalid_image: 'No pudimos leer esa imagen. Probá con otra foto.',
+    invalid_reset_token: 'Ese link venció o ya se usó. Pedí uno nuevo.',
+    terms_required: 'Aceptá los términos para crear tu cuenta.',
+    unauthorized: 'Tu sesión terminó. Ingresá de nuevo.',
+    invalid_credentials: 'El email o la contraseña no son correctos.',
+    forbidden: 'Tu cuenta no tiene acceso a esto.',
+    invalid_signed_url: 'Ese link no es válido. Probá de nuevo.',
+    expired_signed_url: 'Ese link venció. Probá de nuevo.',
+    not_found: 'Ya no existe o es de otra cuenta.',
+    email_taken: 'Ya hay una cuenta con este email. Ingresá o recuperá tu contraseña.',
+    password_required: 'Ingresá la contraseña de tu cuenta para vincular Google.',
+    idempotency_key_reused: 'No pudimos procesar ese pedido. Probá de nuevo.',
+    slot_unavailable: 'Alguien acaba de tomar este horario. Elegí otro.',
+    price_changed: 'El precio cambió. Revisá el nuevo total antes de confirmar.',
+    amount_below_minimum: 'Lo que queda por pagar es menos que el mínimo que podemos cobrar.',
+    too_many_pending_bookings:
+      'Tenés demasiadas reservas sin pagar. Primero pagá o cancelá una en Entradas.',
+    too_many_unpaid_groups:
+      'Ya tenés un grupo sin pagos. Primero pagá tu parte o cancelalo en Entradas.',
+    booking_not_payable: 'Esta reserva ya no se puede pagar.',
+    booking_not_confirmed: 'Esta reserva no está confirmada.',
+    booking_not_checked_in: 'Primero registrá el ingreso de esta reserva.',
+    booking_not_completed: 'Vas a poder hacerlo después de jugar.',
+    cancellation_not_allowed: 'Esta reserva ya no se puede cancelar.',
+    split_unavailable: 'Falta muy poco para el juego como para dividir el pago.',
+    group_closed: 'Este grupo ya cerró',
+    share_already_paid: 'Ya pagaste tu parte.',
+    no_share_available:
+      'Otras personas están pagando las partes que quedan. Fijate de nuevo en unos minutos.',
+    review_edit_period_ended: 'Esta reseña ya no se puede editar.',
+    payload_too_large: 'Es demasiado grande para enviarlo.',
+    rate_limited: 'Hubo demasiados intentos. Esperá un rato y probá de nuevo.',
+    internal_error: 'No funcionó. Probá de nuevo en un momento.',
+    service_unavailable: 'El servicio no está disponible ahora. Probá de nuevo en un momento.',
+  },
+};
+
+export const errorText = { en, es };
