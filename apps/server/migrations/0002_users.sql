@@ -34,6 +34,13 @@ CREATE TABLE sessions (
 CREATE INDEX ON sessions (user_id);
 CREATE INDEX ON sessions (last_used_at);
 
+CREATE TABLE password_reset_tokens (
+  token_hash text PRIMARY KEY,
+  user_id uuid NOT NULL REFERENCES users,
+  expires_at timestamptz NOT NULL
+);
+CREATE INDEX ON password_reset_tokens (user_id);
+
 -- user_id has no foreign key: the row is inserted first in a transaction, and a key-share lock on
 -- users at that point would precede the room lock.
 CREATE TABLE idempotency_keys (

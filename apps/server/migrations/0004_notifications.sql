@@ -10,3 +10,16 @@ CREATE TABLE notifications (
   created_at timestamptz NOT NULL
 );
 CREATE INDEX ON notifications (user_id, sequence_number);
+CREATE INDEX ON notifications (user_id) WHERE NOT is_read;
+
+CREATE TYPE device_platform AS ENUM ('android', 'ios');
+
+-- token is the key because it addresses the device, which must receive one account's pushes only.
+CREATE TABLE device_tokens (
+  token text PRIMARY KEY,
+  platform device_platform NOT NULL,
+  installation_id uuid NOT NULL,
+  session_id uuid NOT NULL REFERENCES sessions ON DELETE CASCADE
+);
+CREATE INDEX ON device_tokens (installation_id);
+CREATE INDEX ON device_tokens (session_id);

@@ -4,6 +4,8 @@ import type { AppDependencies } from './dependencies';
 import { createCatalogFeature } from './features/catalog/feature';
 import type { Feature } from './features/Feature';
 import { createHealthFeature } from './features/health/feature';
+import { createNotificationsFeature } from './features/notifications/feature';
+import { createUsersFeature } from './features/users/feature';
 import { authenticateToken } from './features/users/sessions';
 import { registerAccessControl } from './http/accessControl';
 import { createHttpServer } from './http/createHttpServer';
@@ -15,6 +17,8 @@ const FEATURE_FACTORIES: ((dependencies: AppDependencies) => Feature)[] = [
   // Periodic jobs run in this order in JobRunner.runAllJobs.
   createHealthFeature,
   createCatalogFeature,
+  createUsersFeature,
+  createNotificationsFeature,
 ];
 
 export interface App {

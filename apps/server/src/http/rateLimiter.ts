@@ -1,8 +1,11 @@
 import { createHash } from 'node:crypto';
 import { SECOND_MS } from '@escape-room/contract';
+import ipaddr from 'ipaddr.js';
 import type { Pool } from 'pg';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { ApiError } from './ApiError';
+
+const IPV6_PREFIX_LENGTH = 64;
 
 export interface RateLimit {
   name: string;
@@ -28,6 +31,36 @@ function hashSubject(subject: string): string {
   return createHash('sha256').update(subject).digest('base64url');
 }
 
+function createRateLimitError(
+  { name, maxCount, windowMs }: RateLimit,
+  { msBeforeNext }: RateLimiterRes,
+): ApiError {
+  return new ApiError(
+    'rate_limited',
+    `${name} is limited to ${maxCount} per ${windowMs / SECOND_MS} seconds`,
+    { retryAfterSeconds: Math.ceil(msBeforeNext / SECOND_MS) },
+  );
+}
+
+/** Returns the subject of a limit per IP address. One IPv6 subscriber controls a whole prefix. */
+export function getClientNetwork(ipAddress: string): string {
+  if (!ipaddr.isValid(ipAddress)) return ipAddress;
+  const address = ipaddr.process(ipAddress);
+  return address.kind() === 'ipv4'
+    ? address.toString()
+    : ipaddr.IPv6.networkAddressFromCIDR(`${ipAddress}/${IPV6_PREFIX_LENGTH}`).toString();
+}
+
+/** Throws rate_limited if maxCount is reached, without counting an event. */
+export async function checkRateLimit(
+  pool: Pool,
+  rateLimit: RateLimit,
+  subject: string,
+): Promise<void> {
+  const usage = await createLimiter(pool, rateLimit).get(hashSubject(subject));
+  if (usage?.remainingPoints === 0) throw createRateLimitError(rateLimit, usage);
+}
+
 /** Counts one event, and throws rate_limited past maxCount. Call it outside any transaction. */
 export async function consumeRateLimit(
   pool: Pool,
@@ -38,13 +71,7 @@ export async function consumeRateLimit(
     await createLimiter(pool, rateLimit).consume(hashSubject(subject));
   } catch (error) {
     if (!(error instanceof RateLimiterRes)) throw error;
-    throw new ApiError(
-      'rate_limited',
-      `${rateLimit.name} is limited to ${rateLimit.maxCount} per ${rateLimit.windowMs / SECOND_MS} seconds`,
-      {
-        retryAfterSeconds: Math.ceil(error.msBeforeNext / SECOND_MS),
-      },
-    );
+    throw createRateLimitError(rateLimit, error);
   }
 }
 
@@ -55,4 +82,12 @@ export async function refundRateLimit(
   subject: string,
 ): Promise<void> {
   await createLimiter(pool, rateLimit).reward(hashSubject(subject));
+}
+
+export async function resetRateLimit(
+  pool: Pool,
+  rateLimit: RateLimit,
+  subject: string,
+): Promise<void> {
+  await createLimiter(pool, rateLimit).delete(hashSubject(subject));
 }

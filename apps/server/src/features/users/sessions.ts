@@ -5,7 +5,7 @@ import { definePreparedQuery } from '../../database/preparedQuery';
 import type { Dependencies } from '../../dependencies';
 import type { Caller } from '../../http/accessControl';
 
-const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
+export const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
 /** Bounds the writes that read-only requests cause. */
 const LAST_USED_RESOLUTION_MS = HOUR_MS;
 const JWT_ALGORITHM = 'HS256';
@@ -74,4 +74,8 @@ export async function authenticateToken(
       .execute();
   }
   return { sessionId, userId: session.userId, gmVenueIds: session.gmVenueIds };
+}
+
+export async function revokeSession(database: Database, sessionId: string): Promise<void> {
+  await database.deleteFrom('sessions').where('id', '=', sessionId).execute();
 }

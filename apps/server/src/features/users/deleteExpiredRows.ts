@@ -1,0 +1,23 @@
+import { addMilliseconds, DAY_MS } from '@escape-room/contract';
+import type { Dependencies } from '../../dependencies';
+import { SESSION_IDLE_TIMEOUT_MS } from './sessions';
+
+const IDEMPOTENCY_KEY_LIFETIME_MS = DAY_MS;
+
+export async function deleteExpiredRows({
+  database,
+  clock,
+}: Dependencies<'database' | 'clock'>): Promise<void> {
+  const currentTime = clock.getCurrentTime();
+  await database
+    .deleteFrom('sessions')
+    .where('lastUsedAt', '<=', addMilliseconds(currentTime, -SESSION_IDLE_TIMEOUT_MS))
+    .execute();
+  await database.deleteFrom('passwordResetTokens').where('expiresAt', '<=', currentTime).execute();
+  await database
+    .deleteFrom('idempotencyKeys')
+    .where('createdAt', '<=', addMilliseconds(currentTime, -IDEMPOTENCY_KEY_LIFETIME_MS))
+    .execute();
+  // rate-limiter-flexible measures its windows on the system clock, not in business time.
+  await database.deleteFrom('rateLimits').where('expire', '<=', Date.now()).execute();
+}
