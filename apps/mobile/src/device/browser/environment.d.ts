@@ -1,2 +1,1 @@
 /// <reference types="google.accounts" />
-/// <reference types="vite/client" />
