@@ -17,7 +17,7 @@ function getLink(
     case 'group':
       return { label: text.groupLink, path: `/groups/${refId}` };
     case 'balance_entry':
-      return { label: text.balanceLink, path: '/balance' };
+      return { label: text.balanceLink, path: '/profile/balance' };
   }
 }
 
