@@ -23,7 +23,7 @@ export interface PersistedEndpoint {
 export const PERSISTED_ENDPOINTS: readonly PersistedEndpoint[] = [
   { endpoint: userEndpoints.getProfile, maxQueryCount: 1 },
   { endpoint: ledgerEndpoints.listBalanceEntries, maxQueryCount: 1 },
-  { endpoint: notificationEndpoints.listNotifications, maxQueryCount: 2 },
+  { endpoint: notificationEndpoints.listNotifications, maxQueryCount: 1 },
   { endpoint: catalogEndpoints.listCities, maxQueryCount: 1 },
   { endpoint: catalogEndpoints.searchRooms, maxQueryCount: 5, maxPageCount: 2 },
   { endpoint: catalogEndpoints.getRoom, maxQueryCount: 30 },

@@ -3,6 +3,9 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import { Suspense, type ReactElement } from 'react';
+import { BalanceHistoryScreen } from '../features/profile/BalanceHistoryScreen';
+import { DeleteAccountScreen } from '../features/profile/DeleteAccountScreen';
+import { EditProfileScreen } from '../features/profile/EditProfileScreen';
 import { LoadingState } from '../ui/LoadingState';
 import type { MainParamList } from './routes';
 import { Tabs } from './Tabs';
@@ -30,6 +33,9 @@ export function MainStack(): ReactElement {
       screenLayout={({ children }) => <Suspense fallback={<LoadingState />}>{children}</Suspense>}
     >
       <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+      <Stack.Screen name="BalanceHistory" component={BalanceHistoryScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     </Stack.Navigator>
   );
 }

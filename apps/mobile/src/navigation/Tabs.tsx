@@ -7,6 +7,10 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useUnreadCount } from '../api/notifications';
+import { NotificationsScreen } from '../features/notifications/NotificationsScreen';
+import { PushPermissionPrompt } from '../features/notifications/PushPermissionPrompt';
+import { usePushNotifications } from '../features/notifications/usePushNotifications';
 import { ProfileScreen } from '../features/profile/ProfileScreen';
 import { Icon } from '../ui/Icon';
 import { createThemedStyles, MIN_TOUCH_TARGET, spacing, typography, useTheme } from '../ui/theme';
@@ -21,6 +25,7 @@ const ICON_BY_TAB = {
   Notifications: Bell,
   Profile: UserRound,
 };
+const MAX_BADGE_COUNT = 99;
 const TAB_BAR_HEIGHT = MIN_TOUCH_TARGET + spacing.md;
 
 /** Stays mounted for the whole session, so it also calls the hooks that work in the background. */
@@ -29,9 +34,22 @@ export function Tabs(): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const unreadCount = useUnreadCount();
+  usePushNotifications();
+
+  const unreadOptions = {
+    tabBarBadge: unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount,
+    tabBarAccessibilityLabel: t('inbox.tabWithUnread', { unreadCount }),
+  };
 
   return (
     <Tab.Navigator
+      layout={({ children }) => (
+        <>
+          {children}
+          <PushPermissionPrompt />
+        </>
+      )}
       screenOptions={({ route }) => ({
         headerShown: false,
         title: t(`common.tabs.${route.name}`),
@@ -50,6 +68,11 @@ export function Tabs(): ReactElement {
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       })}
     >
+      <Tab.Screen
+        name="Notifications"
+        component={NotificationsScreen}
+        options={unreadCount > 0 ? unreadOptions : {}}
+      />
       <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>
   );

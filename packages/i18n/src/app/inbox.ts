@@ -6,6 +6,7 @@ const en = {
   findRoom: 'Find a room',
   markAllRead: 'Mark all as read',
   unread: 'Unread',
+  age: { now: 'Just now', minutes: '{{minutes}} min ago', hours: '{{hours}} h ago' },
   tabWithUnread: 'Notifications, {{unreadCount}} unread',
   push: {
     title: "Don't miss your game",
@@ -22,6 +23,7 @@ const es: Translations<typeof en> = {
   findRoom: 'Buscar una sala',
   markAllRead: 'Marcar todo como leído',
   unread: 'Sin leer',
+  age: { now: 'Recién', minutes: 'Hace {{minutes}} min', hours: 'Hace {{hours}} h' },
   tabWithUnread: 'Avisos, {{unreadCount}} sin leer',
   push: {
     title: 'Que no se te pase el juego',

@@ -9,8 +9,7 @@ const en = {
   invalidPhone: 'Enter a number with its area code, like 011 15-2345-6789.',
   avatar: {
     title: 'Profile photo',
-    add: 'Add photo',
-    change: 'Change photo',
+    failed: "We couldn't use that photo. Try another one, or check the camera permission.",
     camera: 'Take a photo',
     library: 'Choose a photo',
     remove: 'Remove photo',
@@ -115,8 +114,7 @@ const es: Translations<typeof en> = {
   invalidPhone: 'Ingresá un número con código de área, como 011 15-2345-6789.',
   avatar: {
     title: 'Foto de perfil',
-    add: 'Agregar foto',
-    change: 'Cambiar foto',
+    failed: 'No pudimos usar esa foto. Probá con otra o revisá el permiso de la cámara.',
     camera: 'Sacar una foto',
     library: 'Elegir una foto',
     remove: 'Quitar foto',
