@@ -8,6 +8,8 @@ export function createSmtpMailSender(smtpUrl: string, fromAddress: string): Mail
   const transport = createTransport(
     {
       url: smtpUrl,
+      // Otherwise a server that does not offer STARTTLS receives the password in cleartext.
+      requireTLS: new URL(smtpUrl).password !== '',
       connectionTimeout: SMTP_TIMEOUT_MS,
       greetingTimeout: SMTP_TIMEOUT_MS,
       socketTimeout: SMTP_TIMEOUT_MS,
