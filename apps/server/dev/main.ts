@@ -14,6 +14,7 @@ import { createFakePaymentProvider } from './fakePaymentProvider';
 import { fakePushSender } from './fakePushSender';
 import { prepareDatabase } from './prepareDatabase';
 import { registerDevRoutes } from './routes';
+import { registerSamplePolicyPages, SAMPLE_POLICY_URLS } from './samplePolicyPages';
 
 const LOOPBACK_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
 
@@ -26,6 +27,7 @@ await runCommand(async () => {
     signingSecret: environment.SIGNING_SECRET,
     trustProxy: environment.TRUST_PROXY,
     operatorEmail: 'operator@example.com',
+    ...SAMPLE_POLICY_URLS,
   };
   const connection = await prepareDatabase(environment.DATABASE_URL, logger);
   const dependencies = {
@@ -51,6 +53,7 @@ await runCommand(async () => {
     }),
   );
   registerDevRoutes(app, dependencies);
+  registerSamplePolicyPages(app.server);
   await serveApp(app, dependencies, environment.HOST, environment.PORT);
   console.log(`API listening at ${config.publicUrl}`);
 });

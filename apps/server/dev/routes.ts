@@ -2,10 +2,10 @@ import { addMilliseconds, DAY_MS, idParamsSchema, SECOND_MS } from '@escape-room
 import * as z from 'zod';
 import type { App } from '../src/app';
 import { parseInput } from '../src/http/parseInput';
+import { PUBLIC_ROUTE } from '../src/pages/publicRoute';
 import type { AdjustableClock } from './adjustableClock';
 import type { FakePaymentProvider } from './fakePaymentProvider';
 
-const PUBLIC_ROUTE = { config: { access: 'public' } } as const;
 const MAX_ADVANCE_SECONDS = (3650 * DAY_MS) / SECOND_MS;
 const RESULT_BY_ACTION = { approve: 'approved', reject: 'rejected' } as const;
 

@@ -4,6 +4,9 @@ import type { AppDependencies } from './dependencies';
 import { createCatalogFeature } from './features/catalog/feature';
 import type { Feature } from './features/Feature';
 import { createHealthFeature } from './features/health/feature';
+import { createLegalFeature } from './features/legal/feature';
+import { createOpenApiFeature } from './features/openApi/feature';
+import { createPaymentReturnFeature } from './features/paymentReturn/feature';
 import { createNotificationsFeature } from './features/notifications/feature';
 import { createUsersFeature } from './features/users/feature';
 import { authenticateToken } from './features/users/sessions';
@@ -16,6 +19,9 @@ import { resolvePackagePath } from './packagePath';
 const FEATURE_FACTORIES: ((dependencies: AppDependencies) => Feature)[] = [
   // Periodic jobs run in this order in JobRunner.runAllJobs.
   createHealthFeature,
+  createOpenApiFeature,
+  createLegalFeature,
+  createPaymentReturnFeature,
   createCatalogFeature,
   createUsersFeature,
   createNotificationsFeature,

@@ -8,13 +8,15 @@ import type { MailSender } from './services/MailSender';
 import type { PaymentProvider } from './services/PaymentProvider';
 import type { PushSender } from './services/PushSender';
 
-/** URLs have no trailing slash. */
+/** publicUrl and browserAppUrl have no trailing slash. */
 export interface AppConfig {
   publicUrl: string;
   browserAppUrl: string;
   signingSecret: string;
   trustProxy: string | undefined;
   operatorEmail: string;
+  termsUrl: string;
+  privacyUrl: string;
 }
 
 export interface AppDependencies {

@@ -103,6 +103,10 @@ textarea {
   background: none;
   color: var(--text);
 }
+.button.destructive {
+  background: var(--danger);
+  color: var(--background);
+}
 .button:active {
   opacity: 0.7;
 }
@@ -115,6 +119,35 @@ textarea {
   color: var(--danger);
   font-size: 0.875rem;
   font-weight: 400;
+}
+.field {
+  display: grid;
+  gap: 4px;
+}
+[aria-invalid='true'] {
+  border-color: var(--danger);
+}
+.request-code {
+  padding: 24px 16px;
+  border-radius: 12px;
+  background: #fbf4e6;
+  color: #171412;
+  font:
+    600 1.75rem/2.25rem 'Barlow Condensed',
+    sans-serif;
+  letter-spacing: 0.1em;
+  text-align: center;
+  user-select: all;
+}
+.account-summary dt {
+  color: var(--text-muted);
+  font-size: 0.875rem;
+}
+.account-summary dd {
+  margin-bottom: 8px;
+  padding-bottom: 8px;
+  border-bottom: 1px solid var(--border);
+  font-weight: 600;
 }
 footer {
   display: flex;

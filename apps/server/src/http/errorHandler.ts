@@ -1,7 +1,10 @@
 import { HTTP_STATUS_BY_ERROR_CODE, type ErrorResponse } from '@escape-room/contract';
+import { commonText } from '@escape-room/i18n/server/common';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasSqlState } from '../database/sqlState';
+import { sendMessagePage } from '../pages/sendMessagePage';
 import { ApiError } from './ApiError';
+import { getPageLanguage } from './requestLanguage';
 
 function convertToApiError(error: FastifyError, request: FastifyRequest): ApiError {
   if (error instanceof ApiError) return error;
@@ -29,8 +32,14 @@ export function handleError(
   const statusCode = HTTP_STATUS_BY_ERROR_CODE[code];
   if (statusCode >= 500) request.log.error({ err: error }, 'request failed');
   if (retryAfterSeconds !== undefined) reply.header('retry-after', retryAfterSeconds);
+  reply.code(statusCode);
+  // A browser sends this for a navigation, whose response a person reads.
+  if (request.headers['sec-fetch-dest'] === 'document') {
+    const { errorPages } = commonText[getPageLanguage(request)];
+    sendMessagePage(reply, statusCode >= 500 ? errorPages.serverError : errorPages.clientError);
+    return;
+  }
   reply
-    .code(statusCode)
     .type('application/json')
     .send({ error: { code, message, fieldErrors } } satisfies ErrorResponse);
 }

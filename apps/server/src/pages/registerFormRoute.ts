@@ -1,5 +1,6 @@
 import formBody from '@fastify/formbody';
 import type { FastifyInstance, RouteHandlerMethod } from 'fastify';
+import { PUBLIC_ROUTE } from './publicRoute';
 
 /** Registers a public POST that accepts an HTML form; API routes accept JSON only. */
 export function registerFormRoute(
@@ -9,6 +10,6 @@ export function registerFormRoute(
 ): void {
   server.register(async (scope) => {
     await scope.register(formBody);
-    scope.post(path, { config: { access: 'public' } }, handleForm);
+    scope.post(path, PUBLIC_ROUTE, handleForm);
   });
 }

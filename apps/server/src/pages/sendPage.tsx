@@ -11,7 +11,7 @@ interface Page {
   content: ReactNode;
 }
 
-/** Pages use no inline script or style, which the Content Security Policy forbids. */
+/** Pages use no inline script, which the Content Security Policy forbids. */
 export function sendPage(
   reply: FastifyReply,
   { language, title, head, content }: Page,
@@ -37,6 +37,8 @@ export function sendPage(
         <footer>
           <a href="/withdrawal">{text.withdrawalLink}</a>
           <a href="/contact">{text.contactLink}</a>
+          <a href="/terms">{text.termsLink}</a>
+          <a href="/privacy">{text.privacyLink}</a>
         </footer>
       </body>
     </html>,

@@ -29,6 +29,8 @@ export async function startTestServer(dependencyOverrides = {}) {
       signingSecret: TEST_SIGNING_SECRET,
       trustProxy: '127.0.0.1',
       operatorEmail: 'operator@example.com',
+      termsUrl: 'https://operator.example/terms',
+      privacyUrl: 'https://operator.example/privacy',
     },
     logger: pino({}, logStream),
     database: testDatabase.database,

@@ -20,6 +20,14 @@ export const paymentSchema = z.object({
 });
 export type Payment = z.infer<typeof paymentSchema>;
 
+/** Where the provider sends the payer after checkout. */
+export function getPaymentReturnPath(paymentId: string): string {
+  return `/payment-return/${paymentId}`;
+}
+
+/** Set for a payment's return path by the browser app, to which the server then redirects. */
+export const BROWSER_CHECKOUT_COOKIE = 'checkout_client=browser';
+
 export const paymentEndpoints = {
   getPayment: defineEndpoint({
     method: 'GET',

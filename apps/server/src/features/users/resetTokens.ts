@@ -1,22 +1,16 @@
-import { createHash, randomBytes } from 'node:crypto';
 import type { Database } from '../../database/connection';
+import { generateMailedToken, hashMailedToken } from './mailedTokens';
 import { selectActiveUsers, type UserRow } from './queries';
-
-const RESET_TOKEN_BYTES = 32;
-
-function hashResetToken(token: string): string {
-  return createHash('sha256').update(token).digest('hex');
-}
 
 export async function createResetToken(
   database: Database,
   userId: string,
   expiresAt: Date,
 ): Promise<string> {
-  const token = randomBytes(RESET_TOKEN_BYTES).toString('hex');
+  const token = generateMailedToken();
   await database
     .insertInto('passwordResetTokens')
-    .values({ tokenHash: hashResetToken(token), userId, expiresAt })
+    .values({ tokenHash: hashMailedToken(token), userId, expiresAt })
     .execute();
   return token;
 }
@@ -29,7 +23,7 @@ export function findUserByResetToken(
   return selectActiveUsers(database)
     .innerJoin('passwordResetTokens', 'passwordResetTokens.userId', 'users.id')
     .select(['users.id', 'users.email'])
-    .where('tokenHash', '=', hashResetToken(token))
+    .where('tokenHash', '=', hashMailedToken(token))
     .where('expiresAt', '>', currentTime)
     .executeTakeFirst();
 }
