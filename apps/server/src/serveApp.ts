@@ -5,6 +5,8 @@ import type { Dependencies } from './dependencies';
 import { CommandError } from './runCommand';
 
 const SHUTDOWN_TIMEOUT_MS = 25 * SECOND_MS;
+const IDLE_CONNECTION_POLL_INTERVAL_MS = 100;
+const STOP_SIGNALS = ['SIGINT', 'SIGTERM'] as const;
 
 /** Starts the listener and the workers. On a signal, running requests and jobs finish first. */
 export async function serveApp(
@@ -20,10 +22,22 @@ export async function serveApp(
     });
   });
   const workers = await jobRunner.startWorkers();
-  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ err, signal }) => {
-    if (err) logger.fatal({ err }, 'uncaught error');
-    logger.info({ signal }, 'shutting down');
-    await Promise.allSettled([server.close(), workers.stop()]);
-    await pool.end();
-  });
+
+  const shutdown = closeWithGrace(
+    { delay: SHUTDOWN_TIMEOUT_MS, logger, skip: [...STOP_SIGNALS] },
+    async ({ err }) => {
+      if (err) logger.fatal({ err }, 'uncaught error');
+      logger.info('shutting down');
+      // close() would wait for the keep-alive timeout of each connection that is busy now.
+      setInterval(() => server.server.closeIdleConnections(), IDLE_CONNECTION_POLL_INTERVAL_MS);
+      await Promise.allSettled([server.close(), workers.stop()]);
+      await pool.end();
+    },
+  );
+  // closeWithGrace aborts on a second signal. A signal to the process group arrives twice, because
+  // npm forwards its own.
+  for (const signal of STOP_SIGNALS) {
+    process.once(signal, shutdown.close);
+    process.on(signal, () => logger.info({ signal }, 'signal received'));
+  }
 }

@@ -19,6 +19,8 @@ export function createHttpServer({
     bodyLimit: MAX_JSON_BODY_BYTES,
     trustProxy: config.trustProxy,
     frameworkErrors: handleError,
+    // A request that arrives on an open connection during shutdown is served.
+    return503OnClosing: false,
   });
 
   // Clients commonly send this Content-Type with the empty body of a route that takes none.
@@ -29,7 +31,8 @@ export function createHttpServer({
     (request, body, done) => (body === '' ? done(null, undefined) : parseJson(request, body, done)),
   );
 
-  server.addHook('onRequest', (_request, reply, done) => {
+  server.addHook('onRequest', (request, reply, done) => {
+    reply.header('x-request-id', request.id);
     reply.header(SERVER_TIME_HEADER, clock.getCurrentTime().toISOString());
     reply.header('cache-control', 'no-store');
     done();

@@ -5,6 +5,7 @@ import {
   parseCronItems,
   run,
   runOnce,
+  type Job,
   type Runner,
   type RunnerOptions,
 } from 'graphile-worker';
@@ -58,17 +59,27 @@ export function createJobRunner(
   const taskList = Object.fromEntries(
     [...jobHandlers, ...periodicJobs].map(({ name, runJob }) => [
       name,
-      (payload: unknown) => pTimeout(runJob(payload), { milliseconds: JOB_TIMEOUT_MS }),
+      async (payload: unknown) => {
+        try {
+          await pTimeout(runJob(payload), { milliseconds: JOB_TIMEOUT_MS });
+        } catch (cause) {
+          // graphile-worker stores and logs the message, and that of cause can hold personal data.
+          throw new Error(`job ${name} failed`, { cause });
+        }
+      },
     ]),
   );
   const options: RunnerOptions = {
     pgPool: pool,
     taskList,
     noHandleSignals: true,
-    logger: new WorkerLogger(
-      () => (level, message) =>
-        logger[['error', 'warning'].includes(level) ? 'error' : 'debug'](message),
-    ),
+    logger: new WorkerLogger(() => (level, message, metadata) => {
+      const { error, job } = (metadata ?? {}) as { error?: unknown; job?: Job };
+      logger[['error', 'warning'].includes(level) ? 'error' : 'debug'](
+        { err: error, jobId: job?.id, jobName: job?.task_identifier, attemptCount: job?.attempts },
+        error && job ? 'job failed' : message,
+      );
+    }),
   };
 
   async function drainQueue(): Promise<void> {
