@@ -48,6 +48,12 @@ export async function createFakePaymentProvider(
     async recordResult(paymentId, result) {
       await sql`INSERT INTO dev.payment_results VALUES (${paymentId}, ${result})
         ON CONFLICT DO NOTHING`.execute(database);
+      // Skips the reconciliation backoff, so that the next /dev/jobs/run finds this result.
+      await database
+        .updateTable('payments')
+        .set({ nextReconciliationAt: new Date(0) })
+        .where('id', '=', paymentId)
+        .execute();
     },
   };
 }

@@ -1,9 +1,11 @@
 import { DAY_MS } from '@escape-room/contract';
 import type { FastifyInstance } from 'fastify';
 import type { AppDependencies } from './dependencies';
+import { createBookingsFeature } from './features/bookings/feature';
 import { createCatalogFeature } from './features/catalog/feature';
 import type { Feature } from './features/Feature';
 import { createHealthFeature } from './features/health/feature';
+import { createLedgerFeature } from './features/ledger/feature';
 import { createLegalFeature } from './features/legal/feature';
 import { createOpenApiFeature } from './features/openApi/feature';
 import { createPaymentReturnFeature } from './features/paymentReturn/feature';
@@ -25,6 +27,8 @@ const FEATURE_FACTORIES: ((dependencies: AppDependencies) => Feature)[] = [
   createCatalogFeature,
   createUsersFeature,
   createNotificationsFeature,
+  createLedgerFeature,
+  createBookingsFeature,
 ];
 
 export interface App {

@@ -44,17 +44,27 @@ export function parseIdempotentRequest(
   };
 }
 
+const selectStoredResponse = definePreparedQuery<
+  [userId: string, key: string],
+  { requestHash: string; response: unknown }
+>(
+  'select_idempotent_response',
+  'SELECT request_hash, response FROM idempotency_keys WHERE user_id = $1 AND key = $2',
+);
+
+export async function hasStoredResponse(
+  database: Database,
+  { userId, key }: IdempotentRequest,
+): Promise<boolean> {
+  return (await selectStoredResponse(database, userId, key)).length > 0;
+}
+
 async function getStoredResponse(
   database: Database,
   { userId, key, requestHash }: IdempotentRequest,
 ): Promise<unknown> {
-  const row = await database
-    .selectFrom('idempotencyKeys')
-    .select(['requestHash', 'response'])
-    .where('userId', '=', userId)
-    .where('key', '=', key)
-    .executeTakeFirstOrThrow();
-  if (row.requestHash !== requestHash) {
+  const [row] = await selectStoredResponse(database, userId, key);
+  if (row?.requestHash !== requestHash) {
     throw new ApiError(
       'idempotency_key_reused',
       `Idempotency-Key ${key} was used for a different request`,

@@ -16,6 +16,7 @@ import {
 /** Public to anyone with the link: it must never include the booking code, QR or contact data. */
 const inviteSchema = z.object({
   status: z.enum(['open', 'funded', 'failed']),
+  bookingStatus: z.enum(BOOKING_STATUSES).describe('A funded group can be cancelled afterwards'),
   deadline: instantSchema,
   shareCount: z.int(),
   paidShareCount: z.int(),
@@ -48,7 +49,6 @@ export type Share = z.infer<typeof shareSchema>;
 export const groupSchema = inviteSchema.extend({
   id: idSchema,
   bookingId: idSchema,
-  bookingStatus: z.enum(BOOKING_STATUSES),
   slotId: idSchema,
   organiserId: idSchema,
   inviteToken: z.string(),

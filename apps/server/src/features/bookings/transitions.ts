@@ -22,6 +22,10 @@ const TRANSITIONS: Record<TargetStatus, Transition> = {
   },
 };
 
+export function isBookingClosed(status: BookingStatus): boolean {
+  return status === 'cancelled' || status === 'expired';
+}
+
 export function canTransitionBooking(status: BookingStatus, targetStatus: TargetStatus): boolean {
   return TRANSITIONS[targetStatus].sourceStatuses.includes(status);
 }

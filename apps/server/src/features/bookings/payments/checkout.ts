@@ -1,0 +1,123 @@
+import { randomUUID } from 'node:crypto';
+import { SECOND_MS, type Payment } from '@escape-room/contract';
+import pTimeout from 'p-timeout';
+import type { Transaction } from '../../../database/connection';
+import { definePreparedQuery } from '../../../database/preparedQuery';
+import { runIdempotentTransaction, type IdempotentRequest } from '../../../http/idempotency';
+import type { Checkout } from '../../../services/PaymentProvider';
+import type { ShareClaim } from '../groups/shareClaims';
+import type { LockedBooking } from '../lockBookings';
+import type { PaymentDependencies } from './PaymentDependencies';
+
+/** A payment that has no provider checkout yet. It is stored as JSON with the idempotency key. */
+export interface PaymentAttempt {
+  payment: Payment;
+  title: string;
+  expiresAt: string;
+}
+
+const CHECKOUT_TIMEOUT_MS = 8 * SECOND_MS;
+
+const insertPayment = definePreparedQuery<
+  [
+    id: string,
+    userId: string,
+    bookingId: string,
+    shareId: string | null,
+    amountCents: number,
+    currentTime: Date,
+  ],
+  never
+>(
+  'insert_payment',
+  `INSERT INTO payments
+     (id, user_id, booking_id, share_id, amount_cents, created_at, next_reconciliation_at)
+   VALUES ($1, $2, $3, $4, $5, $6, $6)`,
+);
+
+const selectCheckout = definePreparedQuery<[paymentId: string], Checkout>(
+  'select_checkout',
+  'SELECT provider_ref, checkout_url FROM payments WHERE id = $1 AND checkout_url IS NOT NULL',
+);
+
+/** The first checkout is kept, so concurrent requests with one key return the same URL. */
+const saveCheckout = definePreparedQuery<
+  [paymentId: string, providerRef: string, checkoutUrl: string],
+  Checkout
+>(
+  'save_checkout',
+  `UPDATE payments
+   SET provider_ref = coalesce(provider_ref, $2), checkout_url = coalesce(checkout_url, $3)
+   WHERE id = $1 RETURNING provider_ref, checkout_url`,
+);
+
+/** The payer is the owner of claim, or the booker if claim is null. */
+export async function insertPaymentAttempt(
+  transaction: Transaction,
+  booking: LockedBooking,
+  claim: ShareClaim | null,
+  amountCents: number,
+  currentTime: Date,
+): Promise<PaymentAttempt> {
+  const id = randomUUID();
+  const { userId } = claim ?? booking;
+  const shareId = claim?.shareId ?? null;
+  await insertPayment(transaction, id, userId, booking.id, shareId, amountCents, currentTime);
+  return {
+    payment: {
+      id,
+      userId,
+      bookingId: booking.id,
+      shareId,
+      amountCents,
+      status: 'pending',
+      providerRef: null,
+      checkoutUrl: null,
+      isCreditedToBalance: false,
+    },
+    title: booking.roomName,
+    expiresAt: (claim?.expiresAt ?? booking.holdUntil).toISOString(),
+  };
+}
+
+/** Returns undefined if the provider fails; the hold stays, and the payer can retry. */
+async function createCheckout(
+  { database, config, logger, paymentProvider }: PaymentDependencies,
+  { payment, title, expiresAt }: PaymentAttempt,
+): Promise<Checkout | undefined> {
+  const checkout = await pTimeout(
+    paymentProvider.createCheckout(payment.id, payment.amountCents, {
+      title,
+      expiresAt: new Date(expiresAt),
+      returnUrl: `${config.publicUrl}/payment-return/${payment.id}`,
+    }),
+    { milliseconds: CHECKOUT_TIMEOUT_MS },
+  ).catch((error: unknown) =>
+    logger.warn({ err: error, paymentId: payment.id }, 'createCheckout failed'),
+  );
+  if (!checkout) return undefined;
+  return (await saveCheckout(database, payment.id, checkout.providerRef, checkout.checkoutUrl))[0];
+}
+
+/** Commits operation once per idempotency key, and then opens its attempt at the provider. */
+export async function runCheckoutTransaction<Result extends { attempt: PaymentAttempt | null }>(
+  dependencies: PaymentDependencies,
+  request: IdempotentRequest,
+  operation: (transaction: Transaction) => Promise<Result>,
+): Promise<Omit<Result, 'attempt'> & { payment: Payment | null }> {
+  let isReplay = true;
+  const { attempt, ...result } = await runIdempotentTransaction(
+    dependencies,
+    request,
+    (transaction) => {
+      isReplay = false;
+      return operation(transaction);
+    },
+  );
+  if (!attempt) return { ...result, payment: null };
+  const [savedCheckout] = isReplay
+    ? await selectCheckout(dependencies.database, attempt.payment.id)
+    : [];
+  const checkout = savedCheckout ?? (await createCheckout(dependencies, attempt));
+  return { ...result, payment: { ...attempt.payment, ...checkout } };
+}
