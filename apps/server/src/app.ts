@@ -10,6 +10,7 @@ import { createLegalFeature } from './features/legal/feature';
 import { createOpenApiFeature } from './features/openApi/feature';
 import { createPaymentReturnFeature } from './features/paymentReturn/feature';
 import { createNotificationsFeature } from './features/notifications/feature';
+import { createReviewsFeature } from './features/reviews/feature';
 import { createUsersFeature } from './features/users/feature';
 import { authenticateToken } from './features/users/sessions';
 import { registerAccessControl } from './http/accessControl';
@@ -26,6 +27,7 @@ const FEATURE_FACTORIES: ((dependencies: AppDependencies) => Feature)[] = [
   createPaymentReturnFeature,
   createCatalogFeature,
   createUsersFeature,
+  createReviewsFeature,
   createNotificationsFeature,
   createLedgerFeature,
   createBookingsFeature,

@@ -142,6 +142,14 @@ export const catalogEndpoints = {
     params: idParamsSchema,
     response: roomSchema,
   }),
+  listOpenDates: defineEndpoint({
+    method: 'GET',
+    path: '/rooms/:id/open-dates',
+    summary: 'List the dates on which a room has an open slot, earliest first and unpaged',
+    access: 'public',
+    params: idParamsSchema,
+    response: createPageSchema(dateSchema),
+  }),
   listSlots: defineEndpoint({
     method: 'GET',
     path: '/rooms/:id/slots',

@@ -7,6 +7,7 @@ const MEBIBYTE = 1024 * 1024;
 export const MIN_PLAYER_COUNT = 1;
 export const MAX_PLAYER_COUNT = 12;
 export const BOOKING_HORIZON_DAYS = 90;
+export const MAX_DIFFICULTY = 5;
 export const MAX_ROOM_DURATION_MIN = 360;
 export const HOLD_DURATION_MS = 10 * MINUTE_MS;
 export const PAYMENT_POLLING_TIMEOUT_MS = 2 * MINUTE_MS;
@@ -25,6 +26,7 @@ export const CHECK_IN_LEAD_TIME_MS = 30 * MINUTE_MS;
 export const CHECK_IN_GRACE_PERIOD_MS = 60 * MINUTE_MS;
 export const FINISH_PHOTO_MAX_SIDE_PX = 1600;
 
+export const MAX_STAR_COUNT = 5;
 export const MAX_REVIEW_LENGTH = 1000;
 export const REVIEW_EDIT_PERIOD_MS = 30 * DAY_MS;
 

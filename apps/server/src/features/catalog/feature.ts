@@ -5,6 +5,7 @@ import type { Feature } from '../Feature';
 import { extendSlots } from './extendSlots';
 import { getRoom } from './getRoom';
 import { listCities } from './listCities';
+import { listOpenDates } from './listOpenDates';
 import { listSlots } from './listSlots';
 import { registerPhotoRoute } from './photoRoute';
 import { registerSavedRoomRoutes } from './savedRoomRoutes';
@@ -27,6 +28,9 @@ export function createCatalogFeature(
       );
       registerEndpoint(server, catalogEndpoints.getRoom, ({ params }) =>
         getRoom(dependencies, params.id),
+      );
+      registerEndpoint(server, catalogEndpoints.listOpenDates, ({ params }) =>
+        listOpenDates(dependencies, params.id),
       );
       registerEndpoint(server, catalogEndpoints.listSlots, ({ params, query }) =>
         listSlots(dependencies, params.id, query.date),
