@@ -15,6 +15,8 @@ import { fakePushSender } from './fakePushSender';
 import { prepareDatabase } from './prepareDatabase';
 import { registerDevRoutes } from './routes';
 import { registerSamplePolicyPages, SAMPLE_POLICY_URLS } from './samplePolicyPages';
+import { DEMO_PASSWORD, DEMO_PLAYER_EMAIL } from './seed/demoPlayer';
+import { seedDemoData } from './seed/seedDemoData';
 
 const LOOPBACK_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
 
@@ -44,6 +46,7 @@ await runCommand(async () => {
     ),
     fileStorage: createDiskFileStorage(environment.STORAGE_DIRECTORY),
   } satisfies AppDependencies;
+  await seedDemoData(dependencies);
 
   const app = await createApp(dependencies, (server) =>
     server.register(cors, {
@@ -56,4 +59,5 @@ await runCommand(async () => {
   registerSamplePolicyPages(app.server);
   await serveApp(app, dependencies, environment.HOST, environment.PORT);
   console.log(`API listening at ${config.publicUrl}`);
+  console.log(`Demo player: ${DEMO_PLAYER_EMAIL} / ${DEMO_PASSWORD}`);
 });

@@ -1,6 +1,8 @@
 import type { Command } from 'commander';
 import { registerHideReview } from './commands/hideReview';
+import { registerImportCatalog } from './commands/importCatalog';
+import { registerCloseSlots, registerOpenSlots } from './commands/slotClosure';
 import type { RunWithContext } from './context';
 
 export const COMMAND_REGISTRATIONS: ((program: Command, runWithContext: RunWithContext) => void)[] =
-  [registerHideReview];
+  [registerImportCatalog, registerCloseSlots, registerOpenSlots, registerHideReview];

@@ -49,32 +49,23 @@ const UNSCHEDULE_SLOTS_SQL = `
     SELECT (SELECT id FROM slots WHERE room_id = obsolete.room_id AND starts_at = obsolete.starts_at)
     FROM (${STORED_SLOTS_SQL} EXCEPT ${buildScheduledSlotsSql(STORED_DAY_COUNT_SQL)}) AS obsolete))`;
 
-async function executeSlotStatement(
-  transaction: Transaction,
-  text: string,
-  parameters: [roomIds: string[], currentTime: Date],
-): Promise<number> {
-  const { numAffectedRows } = await transaction.executeQuery(CompiledQuery.raw(text, parameters));
-  return Number(numAffectedRows);
-}
-
-/** Adds the future slots that the rooms' schedules have and `slots` lacks, and returns their count. */
-export function insertScheduledSlots(
+/** Adds the future slots that the rooms' schedules have and `slots` lacks. */
+export async function insertScheduledSlots(
   transaction: Transaction,
   roomIds: string[],
   currentTime: Date,
-): Promise<number> {
-  return executeSlotStatement(transaction, INSERT_SLOTS_SQL, [roomIds, currentTime]);
+): Promise<void> {
+  await transaction.executeQuery(CompiledQuery.raw(INSERT_SLOTS_SQL, [roomIds, currentTime]));
 }
 
 /**
- * Marks the future slots that left the rooms' schedules, and returns their count. One that is held,
- * booked or closed keeps that status, and is not offered when the status ends.
+ * Marks the future slots that left the rooms' schedules. One that is held, booked or closed keeps
+ * that status, and is not offered when the status ends.
  */
-export function unscheduleObsoleteSlots(
+export async function unscheduleObsoleteSlots(
   transaction: Transaction,
   roomIds: string[],
   currentTime: Date,
-): Promise<number> {
-  return executeSlotStatement(transaction, UNSCHEDULE_SLOTS_SQL, [roomIds, currentTime]);
+): Promise<void> {
+  await transaction.executeQuery(CompiledQuery.raw(UNSCHEDULE_SLOTS_SQL, [roomIds, currentTime]));
 }

@@ -3,7 +3,7 @@ import type { Dependencies } from '../../dependencies';
 import { createNotFoundError } from '../../http/ApiError';
 import { buildIsoInstantSql } from './instantSql';
 import {
-  buildSlotBookingJoinSql,
+  buildBookingOccupiesSlotSql,
   buildSlotInHorizonSql,
   buildSlotOnDateSql,
   buildSlotOpenSql,
@@ -28,7 +28,13 @@ const selectSlotList = definePreparedQuery<
            WHEN slots.is_scheduled AND ${buildSlotWithinNoticeSql(CURRENT_TIME_SQL)} THEN 'closed'
          END AS status,
          ${buildIsoInstantSql('slot_booking.hold_until')} AS "holdUntil"
-       FROM slots ${buildSlotBookingJoinSql(CURRENT_TIME_SQL)}
+       FROM slots LEFT JOIN LATERAL (
+         SELECT CASE status WHEN 'pending_payment' THEN 'held' ELSE 'booked' END AS slot_status,
+           CASE status WHEN 'pending_payment' THEN hold_until END AS hold_until
+         FROM bookings
+         WHERE bookings.slot_id = slots.id AND ${buildBookingOccupiesSlotSql(CURRENT_TIME_SQL)}
+         LIMIT 1
+       ) AS slot_booking ON true
        WHERE slots.room_id = rooms.id AND rooms.active AND slots.starts_at > ${CURRENT_TIME_SQL}
          AND ${buildSlotOnDateSql('$2::date')} AND ${buildSlotInHorizonSql(CURRENT_TIME_SQL)}
        ORDER BY slots.starts_at

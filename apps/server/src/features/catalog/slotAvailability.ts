@@ -7,10 +7,16 @@ import {
 // SQL fragments over `slots`, `rooms` and `venues`, which the enclosing query joins under those
 // names. currentTimeSql is a timestamptz expression, such as `$2::timestamptz`.
 
-const ACTIVE_STATUSES_SQL = ['pending_payment', ...PAID_BOOKING_STATUSES]
+export const ACTIVE_STATUSES_SQL = ['pending_payment', ...PAID_BOOKING_STATUSES]
   .map((status) => `'${status}'`)
   .join(', ');
 const DURATION_SQL = 'make_interval(mins => rooms.duration_min)';
+
+/** A condition over `bookings`. MAX_ROOM_DURATION_MIN gives its index scan a lower bound. */
+export const BOOKING_OVERLAPS_SLOT_SQL = `bookings.room_id = slots.room_id
+  AND bookings.starts_at > slots.starts_at - interval '${MAX_ROOM_DURATION_MIN} minutes'
+  AND bookings.starts_at < slots.starts_at + ${DURATION_SQL}
+  AND bookings.ends_at > slots.starts_at`;
 
 export function buildLocalDateSql(instantSql: string): string {
   return `(${instantSql} AT TIME ZONE venues.time_zone)::date`;
@@ -45,16 +51,13 @@ export function buildBookingOccupiesSlotSql(currentTimeSql: string): string {
 /** True if the slot can be booked at currentTimeSql. */
 export function buildSlotOpenSql(currentTimeSql: string): string {
   // OFFSET 0 keeps each subquery an index probe per slot; as an anti-join it can be planned as a
-  // scan of all the room's rows. MAX_ROOM_DURATION_MIN gives the bookings probe its lower bound.
+  // scan of all the room's rows.
   return `(rooms.active AND slots.is_scheduled AND NOT slots.is_closed
     AND NOT ${buildSlotWithinNoticeSql(currentTimeSql)}
     AND ${buildSlotInHorizonSql(currentTimeSql)}
     AND NOT EXISTS (
       SELECT FROM bookings
-      WHERE bookings.room_id = slots.room_id
-        AND bookings.starts_at > slots.starts_at - interval '${MAX_ROOM_DURATION_MIN} minutes'
-        AND bookings.starts_at < slots.starts_at + ${DURATION_SQL}
-        AND bookings.ends_at > slots.starts_at
+      WHERE ${BOOKING_OVERLAPS_SLOT_SQL}
         AND ${buildBookingOccupiesSlotSql(currentTimeSql)}
       OFFSET 0)
     AND NOT EXISTS (
@@ -63,17 +66,4 @@ export function buildSlotOpenSql(currentTimeSql: string): string {
         AND closed_slots.starts_at > slots.starts_at - ${DURATION_SQL}
         AND closed_slots.starts_at < slots.starts_at + ${DURATION_SQL}
       OFFSET 0))`;
-}
-
-/** Joins the booking that holds or has booked the slot, if any, as `slot_booking`. */
-export function buildSlotBookingJoinSql(currentTimeSql: string): string {
-  return `LEFT JOIN LATERAL (
-    SELECT bookings.code,
-      CASE bookings.status WHEN 'pending_payment' THEN 'held' ELSE 'booked' END AS slot_status,
-      CASE bookings.status WHEN 'pending_payment' THEN bookings.hold_until END AS hold_until
-    FROM bookings
-    WHERE bookings.room_id = slots.room_id AND bookings.starts_at = slots.starts_at
-      AND ${buildBookingOccupiesSlotSql(currentTimeSql)}
-    LIMIT 1
-  ) AS slot_booking ON true`;
 }

@@ -1,0 +1,94 @@
+import type { BookingStatus } from '@escape-room/contract';
+import { sql } from 'kysely';
+import type { Transaction } from '../../database/connection';
+import type { Dependencies } from '../../dependencies';
+import { CommandError } from '../../runCommand';
+import { normalizeCatalogKey } from './normalizeCatalogKey';
+import { ACTIVE_STATUSES_SQL, BOOKING_OVERLAPS_SLOT_SQL } from './slotAvailability';
+
+/** date and time are in the venue's time zone. Without time, it selects the whole date. */
+export interface SlotSelection {
+  roomKey: string;
+  date: string;
+  time?: string;
+}
+
+interface ConflictingBooking {
+  slotIds: string[];
+  code: string;
+  status: BookingStatus;
+  localStart: string;
+}
+
+/** Locks the room, and returns the ids of its selected future slots. */
+async function lockSelectedSlots(
+  transaction: Transaction,
+  { roomKey, date, time }: SlotSelection,
+  currentTime: Date,
+): Promise<string[]> {
+  const room = await transaction
+    .selectFrom('rooms')
+    .select(['id', 'venueId'])
+    .where('roomKey', '=', normalizeCatalogKey(roomKey))
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => new CommandError(`No room has the room_key "${roomKey}".`));
+  const { rows } = await sql<{ id: string }>`
+    SELECT slots.id FROM slots, venues, timezone(venues.time_zone, slots.starts_at) AS local_start
+    WHERE slots.room_id = ${room.id} AND venues.id = ${room.venueId}
+      AND slots.starts_at > ${currentTime} AND (slots.is_scheduled OR slots.is_closed)
+      AND local_start::date = ${date} AND local_start::time = coalesce(${time}, local_start::time)
+    `.execute(transaction);
+  if (rows.length === 0) {
+    throw new CommandError(
+      `Room "${roomKey}" has no future slot on ${date}${time ? ` at ${time}` : ''}.`,
+    );
+  }
+  return rows.map(({ id }) => id);
+}
+
+async function setSlotsClosed(
+  transaction: Transaction,
+  slotIds: string[],
+  isClosed: boolean,
+): Promise<number> {
+  const { numAffectedRows } = await sql`UPDATE slots SET is_closed = ${isClosed}
+    WHERE id = ANY(${slotIds}) AND is_closed <> ${isClosed}`.execute(transaction);
+  return Number(numAffectedRows);
+}
+
+/** Closes the selected slots that overlap no active booking, and returns the bookings that do. */
+export function closeSlots(
+  { database, clock }: Dependencies<'database' | 'clock'>,
+  selection: SlotSelection,
+): Promise<{ closedCount: number; conflictingBookings: ConflictingBooking[] }> {
+  return database.transaction().execute(async (transaction) => {
+    const slotIds = await lockSelectedSlots(transaction, selection, clock.getCurrentTime());
+    // An overdue hold conflicts until the expiry job has run, since an approval still confirms it.
+    const { rows: conflictingBookings } = await sql<ConflictingBooking>`
+      SELECT array_agg(slots.id) AS slot_ids, bookings.code, bookings.status,
+        to_char(bookings.starts_at AT TIME ZONE venues.time_zone, 'YYYY-MM-DD HH24:MI') AS local_start
+      FROM slots
+        JOIN rooms ON rooms.id = slots.room_id
+        JOIN venues ON venues.id = rooms.venue_id
+        JOIN bookings ON ${sql.raw(BOOKING_OVERLAPS_SLOT_SQL)}
+      WHERE slots.id = ANY(${slotIds}) AND bookings.status IN (${sql.raw(ACTIVE_STATUSES_SQL)})
+      GROUP BY bookings.id, venues.id ORDER BY bookings.starts_at`.execute(transaction);
+    const occupiedSlotIds = conflictingBookings.flatMap((booking) => booking.slotIds);
+    const freeSlotIds = slotIds.filter((slotId) => !occupiedSlotIds.includes(slotId));
+    return {
+      closedCount: await setSlotsClosed(transaction, freeSlotIds, true),
+      conflictingBookings,
+    };
+  });
+}
+
+/** Reverses closeSlots, and returns the number of slots that were closed. */
+export function openSlots(
+  { database, clock }: Dependencies<'database' | 'clock'>,
+  selection: SlotSelection,
+): Promise<number> {
+  return database.transaction().execute(async (transaction) => {
+    const slotIds = await lockSelectedSlots(transaction, selection, clock.getCurrentTime());
+    return setSlotsClosed(transaction, slotIds, false);
+  });
+}
