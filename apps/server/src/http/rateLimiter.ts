@@ -28,7 +28,7 @@ function createLimiter(pool: Pool, { name, maxCount, windowMs }: RateLimit): Rat
 
 /** A subject is an email or an IP address, which must not be stored. */
 function hashSubject(subject: string): string {
-  return createHash('sha256').update(subject).digest('base64url');
+  return createHash('sha256').update(getClientNetwork(subject)).digest('base64url');
 }
 
 function createRateLimitError(
@@ -42,7 +42,7 @@ function createRateLimitError(
   );
 }
 
-/** Returns the subject of a limit per IP address. One IPv6 subscriber controls a whole prefix. */
+/** Reduces an IPv6 address to its prefix, which one subscriber controls. Returns other text as is. */
 export function getClientNetwork(ipAddress: string): string {
   if (!ipaddr.isValid(ipAddress)) return ipAddress;
   const address = ipaddr.process(ipAddress);
