@@ -2,6 +2,7 @@ import { DAY_MS } from '@escape-room/contract';
 import type { FastifyInstance } from 'fastify';
 import type { AppDependencies } from './dependencies';
 import { createBookingsFeature } from './features/bookings/feature';
+import { createTicketsFeature } from './features/bookings/tickets/feature';
 import { createCatalogFeature } from './features/catalog/feature';
 import type { Feature } from './features/Feature';
 import { createHealthFeature } from './features/health/feature';
@@ -31,6 +32,7 @@ const FEATURE_FACTORIES: ((dependencies: AppDependencies) => Feature)[] = [
   createNotificationsFeature,
   createLedgerFeature,
   createBookingsFeature,
+  createTicketsFeature,
 ];
 
 export interface App {

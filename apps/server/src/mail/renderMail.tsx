@@ -4,11 +4,18 @@ import type { CSSProperties } from 'react';
 import { renderToStaticMarkup } from 'react-dom/server';
 import type { MailContent } from '../services/MailSender';
 
+export interface MailDetail {
+  label: string;
+  value: string;
+}
+
 interface MailTemplate {
   language: Language;
   subject: string;
+  /** Defaults to subject. */
+  heading?: string;
   paragraphs: string[];
-  details?: { label: string; value: string }[];
+  details?: MailDetail[];
   action?: { label: string; url: string };
   footnote?: string;
 }
@@ -22,7 +29,7 @@ const styles = {
     color: '#171412',
   },
   header: { padding: '16px 24px', background: '#0C0B0A', color: '#FFAE2B', fontWeight: 700 },
-  content: { padding: '8px 24px 24px', background: '#FFFFFF' },
+  content: { padding: '8px 24px 24px', background: '#FFFFFF', wordBreak: 'break-word' },
   heading: { fontSize: 22, lineHeight: '28px' },
   table: { width: '100%', padding: 12, borderRadius: 12, background: '#FBF4E6' },
   label: {
@@ -31,7 +38,9 @@ const styles = {
     fontWeight: 400,
     textAlign: 'left',
     verticalAlign: 'top',
+    whiteSpace: 'nowrap',
   },
+  value: { width: '100%', padding: 4, fontWeight: 600 },
   button: {
     display: 'inline-block',
     padding: '12px 24px',
@@ -48,6 +57,7 @@ const styles = {
 export function renderMail({
   language,
   subject,
+  heading = subject,
   paragraphs,
   details = [],
   action,
@@ -63,10 +73,14 @@ export function renderMail({
   ];
   const markup = renderToStaticMarkup(
     <html lang={language}>
+      <head>
+        <meta charSet="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+      </head>
       <body style={styles.body}>
         <div style={styles.header}>{productName}</div>
         <div style={styles.content}>
-          <h1 style={styles.heading}>{subject}</h1>
+          <h1 style={styles.heading}>{heading}</h1>
           {paragraphs.map((paragraph, index) => (
             <p key={index}>{paragraph}</p>
           ))}
@@ -76,7 +90,7 @@ export function renderMail({
                 {details.map(({ label, value }) => (
                   <tr key={label}>
                     <th style={styles.label}>{label}</th>
-                    <td>{value}</td>
+                    <td style={styles.value}>{value}</td>
                   </tr>
                 ))}
               </tbody>

@@ -5,6 +5,7 @@ import { createNotificationsFeature } from '../../src/features/notifications/fea
 import { createJobRunner } from '../../src/jobs/createJobRunner';
 import { createSessionClient } from '../support/accounts';
 import { createTestUser } from '../support/factories';
+import { listJobDelaysMs, runDelayedJobs } from '../support/jobQueue';
 import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
@@ -183,20 +184,6 @@ describe('mail', () => {
 });
 
 describe('push', () => {
-  async function listRetryDelaysMs() {
-    const { rows } = await server.pool.query(
-      'SELECT extract(epoch FROM run_at - created_at) * 1000 AS delay_ms FROM graphile_worker.jobs',
-    );
-    return rows.map((row) => Number(row.delay_ms));
-  }
-
-  async function runDelayedJobs() {
-    await server.pool.query(
-      'SELECT graphile_worker.reschedule_jobs(ARRAY(SELECT id FROM graphile_worker.jobs), now())',
-    );
-    await server.jobRunner.drainQueue();
-  }
-
   it('reaches each installation until its session ends', async () => {
     const user = await createTestUser(server, { locale: 'es' });
     const androidDevice = await registerDevice(user.api);
@@ -257,7 +244,7 @@ describe('push', () => {
       await notifyUser(user);
       await notifyUser(user);
       expect(listPushedTokens()).toHaveLength(expectedPushCount);
-      expect(await listRetryDelaysMs()).toEqual([]);
+      expect(await listJobDelaysMs(server)).toEqual([]);
       expect((await getInbox(user)).unreadCount).toBe(2);
       expect(server.logs).toContainEqual(
         expect.objectContaining({ msg: 'push failed', ...result }),
@@ -272,10 +259,10 @@ describe('push', () => {
     server.pushSender.result = { status: 'retryable', reason: 'UNAVAILABLE' };
     await notifyUser(user);
     for (let retryIndex = 0; retryIndex < 6; retryIndex++) {
-      expect((await listRetryDelaysMs())[0]).toBeGreaterThanOrEqual(10_000 * 2 ** retryIndex);
-      await runDelayedJobs();
+      expect((await listJobDelaysMs(server))[0]).toBeGreaterThanOrEqual(10_000 * 2 ** retryIndex);
+      await runDelayedJobs(server);
     }
-    expect(await listRetryDelaysMs()).toEqual([]);
+    expect(await listJobDelaysMs(server)).toEqual([]);
     expect(listPushedTokens()).toHaveLength(7);
   });
 
@@ -288,9 +275,9 @@ describe('push', () => {
       retryAfterMs: 60_000,
     };
     await notifyUser(user);
-    expect(await listRetryDelaysMs()).toEqual([60_000]);
+    expect(await listJobDelaysMs(server)).toEqual([60_000]);
     await registerDevice((await createTestUser(server)).api, device);
-    await runDelayedJobs();
+    await runDelayedJobs(server);
     expect(listPushedTokens()).toHaveLength(1);
   });
 });

@@ -123,7 +123,7 @@ describe('/reset-password', () => {
         'accept-language': 'es',
       });
       expect(status).toBe(400);
-      expect(body).toContain('Este enlace ya no sirve');
+      expect(body).toContain('Este link ya no sirve');
       expect(body).not.toContain('<script');
     },
   );

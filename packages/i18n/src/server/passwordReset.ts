@@ -34,9 +34,9 @@ const es: Translations<typeof en> = {
   mail: {
     subject: 'Restablecé tu contraseña',
     formatInstructions: (minuteCount) =>
-      `Recibimos un pedido para restablecer tu contraseña. Este enlace sirve una sola vez y vence a los ${minuteCount} minutos del pedido.`,
+      `Recibimos un pedido para restablecer tu contraseña. Este link sirve una sola vez y vence a los ${minuteCount} minutos del pedido.`,
     action: 'Elegir una contraseña nueva',
-    footnote: 'Si no fuiste vos, ignorá este mail. Tu contraseña sigue siendo la misma.',
+    footnote: 'Si no fuiste vos, ignorá este email. Tu contraseña sigue siendo la misma.',
   },
   form: {
     title: 'Elegí una contraseña nueva',
@@ -53,7 +53,7 @@ const es: Translations<typeof en> = {
     action: 'Ingresar',
   },
   invalidLink: {
-    title: 'Este enlace ya no sirve',
+    title: 'Este link ya no sirve',
     message: 'Venció o ya se usó. Para pedir otro, elegí “Olvidé mi contraseña” al ingresar.',
     action: 'Ir a ingresar',
   },

@@ -1,0 +1,54 @@
+import { idSchema, type Language } from '@escape-room/contract';
+import { venueMailText } from '@escape-room/i18n/server/venueMail';
+import * as z from 'zod';
+import type { Database } from '../../../database/connection';
+import type { Dependencies } from '../../../dependencies';
+import { defineJob } from '../../../jobs/job';
+import { renderMail, type MailDetail } from '../../../mail/renderMail';
+import { selectActiveUsers } from '../../users/queries';
+import { formatMailSubject, listBookingDetails } from './mailDetails';
+import { getTicket } from './queries';
+
+const VENUE_LANGUAGE: Language = 'es';
+
+const payloadSchema = z.object({ bookingId: idSchema, event: z.enum(['confirmed', 'cancelled']) });
+export const sendVenueMailJob = defineJob('send_venue_mail', payloadSchema);
+
+async function listBookerDetails(database: Database, userId: string): Promise<MailDetail[]> {
+  const booker = await selectActiveUsers(database)
+    .select(['name', 'phone'])
+    .where('id', '=', userId)
+    .executeTakeFirst();
+  if (!booker) return [];
+  return [
+    { label: venueMailText.bookerLabel, value: booker.name },
+    ...(booker.phone ? [{ label: venueMailText.phoneLabel, value: booker.phone }] : []),
+  ];
+}
+
+export async function sendVenueMail(
+  { database, config, mailSender }: Dependencies<'database' | 'config' | 'mailSender'>,
+  { bookingId, event }: z.infer<typeof payloadSchema>,
+): Promise<void> {
+  const ticket = await getTicket(database, bookingId);
+  if (!ticket.venueEmail) return;
+
+  // Retries can reorder mails, and the last one that the venue reads must state the current status.
+  const isSuperseded = event === 'confirmed' && ticket.status === 'cancelled';
+  const { heading, message } =
+    venueMailText.events[isSuperseded ? 'confirmedThenCancelled' : event];
+  await mailSender.sendMail({
+    to: ticket.venueEmail,
+    replyTo: config.operatorEmail,
+    ...renderMail({
+      language: VENUE_LANGUAGE,
+      subject: formatMailSubject(heading, ticket, VENUE_LANGUAGE),
+      heading,
+      paragraphs: [message],
+      details: [
+        ...listBookingDetails(ticket, VENUE_LANGUAGE),
+        ...(await listBookerDetails(database, ticket.userId)),
+      ],
+    }),
+  });
+}
