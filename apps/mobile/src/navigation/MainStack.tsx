@@ -2,13 +2,22 @@ import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
-import { Suspense, type ReactElement } from 'react';
+import { lazy, Suspense, type ReactElement } from 'react';
+import { GroupPaymentScreen } from '../features/groups/GroupPaymentScreen';
+import { JoinGroupScreen } from '../features/groups/JoinGroupScreen';
+import { PaymentStatusScreen } from '../features/payment/PaymentStatusScreen';
 import { BalanceHistoryScreen } from '../features/profile/BalanceHistoryScreen';
 import { DeleteAccountScreen } from '../features/profile/DeleteAccountScreen';
 import { EditProfileScreen } from '../features/profile/EditProfileScreen';
+import { BookingDetailScreen } from '../features/tickets/BookingDetailScreen';
+import { BookingPdfScreen } from '../features/tickets/BookingPdfScreen';
 import { LoadingState } from '../ui/LoadingState';
 import type { MainParamList } from './routes';
 import { Tabs } from './Tabs';
+
+const CheckoutScreen = lazy(async () => ({
+  default: (await import('../features/checkout/CheckoutScreen')).CheckoutScreen,
+}));
 
 const Stack = createNativeStackNavigator<MainParamList>();
 
@@ -33,6 +42,12 @@ export function MainStack(): ReactElement {
       screenLayout={({ children }) => <Suspense fallback={<LoadingState />}>{children}</Suspense>}
     >
       <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen name="Checkout" component={CheckoutScreen} />
+      <Stack.Screen name="PaymentStatus" component={PaymentStatusScreen} />
+      <Stack.Screen name="BookingDetail" component={BookingDetailScreen} />
+      <Stack.Screen name="BookingPdf" component={BookingPdfScreen} />
+      <Stack.Screen name="GroupPayment" component={GroupPaymentScreen} />
+      <Stack.Screen name="JoinGroup" component={JoinGroupScreen} />
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />
       <Stack.Screen name="BalanceHistory" component={BalanceHistoryScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />

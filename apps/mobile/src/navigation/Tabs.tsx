@@ -12,6 +12,8 @@ import { NotificationsScreen } from '../features/notifications/NotificationsScre
 import { PushPermissionPrompt } from '../features/notifications/PushPermissionPrompt';
 import { usePushNotifications } from '../features/notifications/usePushNotifications';
 import { ProfileScreen } from '../features/profile/ProfileScreen';
+import { TicketsScreen } from '../features/tickets/TicketsScreen';
+import { useOfflineTickets } from '../features/tickets/useOfflineTickets';
 import { Icon } from '../ui/Icon';
 import { createThemedStyles, MIN_TOUCH_TARGET, spacing, typography, useTheme } from '../ui/theme';
 import type { TabParamList } from './routes';
@@ -36,6 +38,7 @@ export function Tabs(): ReactElement {
   const insets = useSafeAreaInsets();
   const unreadCount = useUnreadCount();
   usePushNotifications();
+  useOfflineTickets();
 
   const unreadOptions = {
     tabBarBadge: unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount,
@@ -68,6 +71,7 @@ export function Tabs(): ReactElement {
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       })}
     >
+      <Tab.Screen name="Tickets" component={TicketsScreen} />
       <Tab.Screen
         name="Notifications"
         component={NotificationsScreen}

@@ -6,6 +6,7 @@ export const paymentSchema = z.object({
   id: idSchema,
   userId: idSchema,
   bookingId: idSchema,
+  groupId: idSchema.nullable(),
   shareId: idSchema.nullable(),
   amountCents: centsSchema,
   providerRef: z.string().nullable(),

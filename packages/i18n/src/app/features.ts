@@ -1,5 +1,10 @@
 export { authText as auth } from './auth';
+export { bookingText as booking } from './booking';
+export { checkoutText as checkout } from './checkout';
 export { commonText as common } from './common';
 export { errorText as errors } from './errors';
+export { groupsText as groups } from './groups';
 export { inboxText as inbox } from './inbox';
+export { paymentText as payment } from './payment';
 export { profileText as profile } from './profile';
+export { ticketsText as tickets } from './tickets';

@@ -68,6 +68,7 @@ export async function insertPaymentAttempt(
       id,
       userId,
       bookingId: booking.id,
+      groupId: booking.groupId,
       shareId,
       amountCents,
       status: 'pending',

@@ -15,6 +15,13 @@ export async function getPayment(
     dependencies.database
       .selectFrom('payments')
       .select([...PAYMENT_REFERENCE_COLUMNS, 'shareId', 'providerRef', 'status', 'checkoutUrl'])
+      .select((builder) =>
+        builder
+          .selectFrom('shares')
+          .select('groupId')
+          .whereRef('shares.id', '=', 'payments.shareId')
+          .as('groupId'),
+      )
       .select(
         sql<boolean>`(
           SELECT count(credits.id) > 0 AND NOT bool_or(charges.is_applied)

@@ -1,0 +1,132 @@
+import type { Booking } from '@escape-room/contract';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useBookingListQuery, useCreateBooking } from '../../api/bookings';
+import { useCheckoutPreparation } from '../../api/payments';
+import { useRoomQuery, useSlotsQuery } from '../../api/rooms';
+import { getServerTime } from '../../api/serverTime';
+import { getBookingStatus } from '../../components/booking/currentStatus';
+import { GamePlaceholder } from '../../components/booking/GamePlaceholder';
+import { useBookingOpener } from '../../components/booking/useBookingOpener';
+import type { MainScreenProps } from '../../navigation/routes';
+import { EmptyState } from '../../ui/EmptyState';
+import { useToast } from '../../ui/Toast';
+import type { Quote } from './calculateQuote';
+import { CheckoutForm } from './CheckoutForm';
+import { CheckoutSheet, CheckoutSheetContent } from './CheckoutSheet';
+
+export function CheckoutScreen({ route, navigation }: MainScreenProps<'Checkout'>): ReactElement {
+  const { roomId, slotId, date, players } = route.params;
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const openBooking = useBookingOpener();
+  const prepareCheckout = useCheckoutPreparation();
+  const roomQuery = useRoomQuery(roomId);
+  const slotsQuery = useSlotsQuery(roomId, date);
+  const upcomingQuery = useBookingListQuery('upcoming');
+  const creation = useCreateBooking();
+
+  const isSubmitting = creation.isPending || creation.isSuccess;
+  const heldBooking = upcomingQuery.data?.pages
+    .flatMap(({ items }) => items)
+    .find(
+      (booking) =>
+        booking.slotId === slotId &&
+        getBookingStatus(booking, getServerTime()) === 'pending_payment',
+    );
+
+  function resumeBooking({ id, groupId }: Booking): void {
+    showToast(t('checkout.alreadyHeld'));
+    if (groupId === null) navigation.replace('BookingDetail', { bookingId: id });
+    else navigation.replace('GroupPayment', { groupId });
+  }
+
+  const handleHeldBooking = useEffectEvent(resumeBooking);
+  // A list that is being refetched can still contain a booking that was just cancelled.
+  const resumedBooking = isSubmitting || upcomingQuery.isFetching ? undefined : heldBooking;
+  useEffect(() => {
+    if (resumedBooking) handleHeldBooking(resumedBooking);
+  }, [resumedBooking]);
+
+  function handleConfirm(quote: Quote): void {
+    const body = {
+      slotId,
+      players: quote.playerCount,
+      applyBalance: quote.applyBalance,
+      expectedTotalCents: quote.totalCents,
+      shareCount: quote.group?.shareCount,
+    };
+    creation.mutate(
+      { body },
+      {
+        onSuccess: ({ booking, payment, group }) => {
+          // The server returns an existing hold, such as one made on another device, unchanged.
+          if (booking.players !== body.players || group?.shareCount !== body.shareCount) {
+            resumeBooking(booking);
+          } else if (payment) {
+            prepareCheckout(payment, quote.paymentSplit.chargeCents);
+            navigation.replace('PaymentStatus', { paymentId: payment.id });
+          } else {
+            openBooking(booking.id, booking.groupId);
+          }
+        },
+      },
+    );
+  }
+
+  function renderContent(): ReactElement {
+    const room = roomQuery.data;
+    const slot = slotsQuery.data?.items.find(({ id }) => id === slotId);
+    const isUpToDate = slotsQuery.isSuccess && !slotsQuery.isFetching && !upcomingQuery.isFetching;
+    const isUnavailable =
+      creation.error?.code === 'slot_unavailable' || (isUpToDate && slot?.status !== 'open');
+
+    if (isUnavailable && !isSubmitting && !heldBooking) {
+      return (
+        <CheckoutSheetContent>
+          <EmptyState
+            icon={CalendarX}
+            title={t('checkout.unavailable.title')}
+            message={t(
+              slot && slot.status !== 'closed'
+                ? 'errors.codes.slot_unavailable'
+                : 'checkout.unavailable.closed',
+            )}
+            action={{
+              label: t('booking.pickAnotherTime'),
+              onPress: () => navigation.popTo('RoomDetail', { roomId, date }),
+            }}
+          />
+        </CheckoutSheetContent>
+      );
+    }
+    if (!room || !slot) {
+      const error = roomQuery.error ?? slotsQuery.error;
+      return (
+        <CheckoutSheetContent>
+          <GamePlaceholder
+            query={{
+              error,
+              refetch: () => Promise.all([roomQuery.refetch(), slotsQuery.refetch()]),
+            }}
+          />
+        </CheckoutSheetContent>
+      );
+    }
+    const isLoadingNewPrice = creation.error?.code === 'price_changed' && roomQuery.isFetching;
+    return (
+      <CheckoutForm
+        room={room}
+        startsAt={slot.startsAt}
+        initialPlayerCount={Number.isInteger(players) ? players : undefined}
+        isSubmitting={isSubmitting || isLoadingNewPrice}
+        error={isLoadingNewPrice ? null : creation.error}
+        onChange={creation.reset}
+        onConfirm={handleConfirm}
+      />
+    );
+  }
+
+  return <CheckoutSheet onClose={() => navigation.goBack()}>{renderContent()}</CheckoutSheet>;
+}

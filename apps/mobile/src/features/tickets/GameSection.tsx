@@ -1,0 +1,69 @@
+import type { Booking } from '@escape-room/contract';
+import { formatDateTime } from '@escape-room/i18n';
+import Calendar from 'lucide-react-native/icons/calendar';
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Phone from 'lucide-react-native/icons/phone';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDeviceServices } from '../../device/useDeviceServices';
+import { useErrorTranslator } from '../../i18n/useErrorTranslator';
+import { useLanguage } from '../../i18n/useLanguage';
+import { useMainNavigation } from '../../navigation/routes';
+import { ListRow } from '../../ui/ListRow';
+import { Section } from '../../ui/Section';
+import { useToast } from '../../ui/Toast';
+
+export function GameSection({
+  booking: { room, venue, startsAt, endsAt },
+}: {
+  booking: Booking;
+}): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const navigation = useMainNavigation();
+  const { linkOpener } = useDeviceServices();
+  const showToast = useToast();
+  const translateError = useErrorTranslator();
+  const { phone, timeZone } = venue;
+
+  function reportError(error: unknown): void {
+    showToast(translateError(error));
+  }
+
+  return (
+    <Section title={t('tickets.gameSection')}>
+      <ListRow
+        icon={Calendar}
+        label={formatDateTime(startsAt, timeZone, language, 'fullDate')}
+        description={t('tickets.timeRange', {
+          start: formatDateTime(startsAt, timeZone, language, 'time'),
+          end: formatDateTime(endsAt, timeZone, language, 'time'),
+        })}
+      />
+      <ListRow
+        role="link"
+        icon={MapPin}
+        label={t('tickets.openInMaps')}
+        description={`${venue.name} · ${venue.address}`}
+        onPress={() => void linkOpener.openMap(venue, venue.name).catch(reportError)}
+      />
+      {phone !== null && (
+        <ListRow
+          role="link"
+          icon={Phone}
+          label={t('tickets.callVenue')}
+          description={phone}
+          onPress={() =>
+            void linkOpener.openUrl(`tel:${phone.replace(/[^+\d]/g, '')}`).catch(reportError)
+          }
+        />
+      )}
+      <ListRow
+        icon={DoorOpen}
+        label={t('tickets.viewRoom')}
+        onPress={() => navigation.navigate('RoomDetail', { roomId: room.id })}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,87 @@
+import type { Translations } from '../translations';
+
+const en = {
+  players: 'Players',
+  shares: 'Shares',
+  total: 'Total',
+  yourShare: 'Your share',
+  useBalance: 'Use my balance',
+  availableBalance: '{{amount}} available',
+  fromBalance: 'From your balance',
+  toPayNow: 'To pay now',
+  payWithoutBalance: 'Pay without my balance',
+  payBy: 'Pay by {{deadline}}',
+  timeLeft: '{{countdown}} left to pay',
+  paidShares: '{{paidShareCount}}/{{shareCount}} paid',
+  refunded: '{{amount}} went back to your balance.',
+  offline: 'Connect to the internet to book or pay.',
+  you: 'You',
+  deletedUser: 'Deleted account',
+  bookAgain: 'Book again',
+  findRoom: 'Find a room',
+  goToTickets: 'Go to Tickets',
+  pickAnotherTime: 'Pick another time',
+  viewBooking: 'View booking',
+  viewGroup: 'View group',
+  terms: {
+    groupDeadline:
+      'If any share is unpaid on {{deadline}}, the time is released and everyone is refunded.',
+    bookerCancels: 'Free cancellation until {{deadline}}.',
+    organiserCancels: 'The organiser can cancel with a full refund until {{deadline}}.',
+    notCancellable: "Once confirmed, this booking can't be cancelled.",
+    refunds: 'Refunds go to your balance in the app.',
+  },
+  cancellation: {
+    booking: { title: 'Cancel this booking?', confirm: 'Cancel booking', keep: 'Keep booking' },
+    group: { title: 'Cancel this group?', confirm: 'Cancel group', keep: 'Keep group' },
+    withRefunds: "The time is released, and this goes back to each payer's balance in the app:",
+    withoutRefunds: 'The time is released. Nothing has been paid, so there is nothing to refund.',
+  },
+  share: { copied: 'Copied. Paste it in your chat.', downloaded: 'Saved to your downloads.' },
+};
+
+const es: Translations<typeof en> = {
+  players: 'Jugadores',
+  shares: 'Partes',
+  total: 'Total',
+  yourShare: 'Tu parte',
+  useBalance: 'Usar mi saldo',
+  availableBalance: 'Tenés {{amount}}',
+  fromBalance: 'De tu saldo',
+  toPayNow: 'A pagar ahora',
+  payWithoutBalance: 'Pagar sin usar mi saldo',
+  payBy: 'Vence el {{deadline}}',
+  timeLeft: '{{countdown}} para pagar',
+  paidShares: '{{paidShareCount}}/{{shareCount}} pagas',
+  refunded: 'Devolvimos {{amount}} a tu saldo.',
+  offline: 'Conectate a internet para reservar o pagar.',
+  you: 'Vos',
+  deletedUser: 'Cuenta eliminada',
+  bookAgain: 'Reservar de nuevo',
+  findRoom: 'Buscar una sala',
+  goToTickets: 'Ir a Entradas',
+  pickAnotherTime: 'Elegir otro horario',
+  viewBooking: 'Ver reserva',
+  viewGroup: 'Ver grupo',
+  terms: {
+    groupDeadline:
+      'Si el {{deadline}} falta alguna parte, se libera el horario y devolvemos lo pagado.',
+    bookerCancels: 'Cancelación gratis hasta el {{deadline}}.',
+    organiserCancels: 'Quien organiza puede cancelar con devolución total hasta el {{deadline}}.',
+    notCancellable: 'Una vez confirmada, esta reserva no se puede cancelar.',
+    refunds: 'Las devoluciones van a tu saldo en la app.',
+  },
+  cancellation: {
+    booking: {
+      title: '¿Cancelar esta reserva?',
+      confirm: 'Cancelar reserva',
+      keep: 'Mantener reserva',
+    },
+    group: { title: '¿Cancelar este grupo?', confirm: 'Cancelar grupo', keep: 'Mantener grupo' },
+    withRefunds: 'Se libera el horario y esto vuelve al saldo en la app de quienes pagaron:',
+    withoutRefunds: 'Se libera el horario. Como no hubo pagos, no hay nada para devolver.',
+  },
+  share: { copied: 'Copiado. Pegalo en tu chat.', downloaded: 'Se guardó en tus descargas.' },
+};
+
+export const bookingText = { en, es };
