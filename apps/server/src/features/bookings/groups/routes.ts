@@ -3,6 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import { registerEndpoint } from '../../../http/registerEndpoint';
 import type { PaymentDependencies } from '../payments/PaymentDependencies';
 import { findInvite, getGroup, throwInviteNotFound } from './getGroup';
+import { registerInvitePage } from './invitePage';
 import { joinGroup } from './joinGroup';
 import { listJoinedGroups } from './listJoinedGroups';
 import { payShare } from './payShare';
@@ -33,4 +34,5 @@ export function registerGroupRoutes(
   registerEndpoint(server, groupEndpoints.payShare, ({ idempotentRequest, params, body }) =>
     payShare(dependencies, idempotentRequest, params.token, body.applyBalance),
   );
+  registerInvitePage(server, dependencies);
 }
