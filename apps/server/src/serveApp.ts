@@ -36,8 +36,7 @@ export async function serveApp(
   );
   // closeWithGrace aborts on a second signal. A signal to the process group arrives twice, because
   // npm forwards its own.
-  for (const signal of STOP_SIGNALS) {
-    process.once(signal, shutdown.close);
-    process.on(signal, () => logger.info({ signal }, 'signal received'));
-  }
+  void new Promise((resolve) => {
+    for (const signal of STOP_SIGNALS) process.on(signal, resolve);
+  }).then(shutdown.close);
 }

@@ -1,10 +1,11 @@
+import { getPaymentReturnPath } from '@escape-room/contract';
 import type { FastifyInstance } from 'fastify';
 import { PUBLIC_ROUTE } from '../pages/publicRoute';
 
 /** The iOS bundle identifier and the Android package name. */
 export const PHONE_APP_ID = 'ar.escaperoombooking.app';
 
-const APP_LINK_PATHS = ['/join/*', '/payment-return/*'];
+const APP_LINK_PATHS = ['/join/*', getPaymentReturnPath('*')];
 
 /** Serves the file of each configured platform, with which its system verifies the app's links. */
 export function registerAppLinkFiles(

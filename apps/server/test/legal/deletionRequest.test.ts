@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@escape-room/contract';
 import { afterAll, expect, it } from 'vitest';
-import { createTestUser } from '../support/factories';
+import { insertSlotBooking } from '../support/catalog';
+import { createTestSlot, createTestUser } from '../support/factories';
 import { submitForm } from '../support/forms';
 import { startTestServer } from '../support/testServer';
 
@@ -29,12 +30,16 @@ async function countDeletionJobs(user) {
 
 it('enqueues one deletion, and only when the mailed link is confirmed', async () => {
   const user = await createTestUser(server, { balanceCents: 150_050 });
+  for (const status of ['confirmed', 'cancelled']) {
+    await insertSlotBooking(server, (await createTestSlot(server)).id, { userId: user.id, status });
+  }
   const otherLink = await requestLink(user);
   const { url, token } = await requestLink(user);
 
   const { body: page } = await server.api.get(url);
   expect(page).toContain(user.email);
   expect(page).toContain('1.500,50');
+  expect(page).toContain('Próximas reservas</dt><dd>1</dd>');
   expect(await countDeletionJobs(user)).toBe(0);
 
   const responses = await Promise.all([token, token, otherLink.token].map(submitConfirmation));

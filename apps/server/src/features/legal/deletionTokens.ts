@@ -33,11 +33,12 @@ export function findDeletionSummary(
   const currentTime = clock.getCurrentTime();
   return selectActiveUsers(database)
     .innerJoin('accountDeletionTokens', 'accountDeletionTokens.userId', 'users.id')
-    .select(({ selectFrom }) => [
+    .select((expression) => [
       'userId',
       'email',
       'balanceCents',
-      selectFrom('ticketHolders')
+      expression
+        .selectFrom('ticketHolders')
         .innerJoin('bookings', 'bookings.id', 'ticketHolders.bookingId')
         .select(({ fn }) => fn.countAll<number>().as('bookingCount'))
         .whereRef('ticketHolders.userId', '=', 'users.id')

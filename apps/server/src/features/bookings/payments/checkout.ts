@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { SECOND_MS, type Payment } from '@escape-room/contract';
+import { getPaymentReturnPath, SECOND_MS, type Payment } from '@escape-room/contract';
 import pTimeout from 'p-timeout';
 import type { Transaction } from '../../../database/connection';
 import { definePreparedQuery } from '../../../database/preparedQuery';
@@ -90,7 +90,7 @@ async function createCheckout(
     paymentProvider.createCheckout(payment.id, payment.amountCents, {
       title,
       expiresAt: new Date(expiresAt),
-      returnUrl: `${config.publicUrl}/payment-return/${payment.id}`,
+      returnUrl: config.publicUrl + getPaymentReturnPath(payment.id),
     }),
     { milliseconds: CHECKOUT_TIMEOUT_MS },
   ).catch((error: unknown) =>
