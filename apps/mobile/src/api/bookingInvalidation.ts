@@ -17,6 +17,7 @@ export const BOOKING_DEPENDENT_ENDPOINTS = [
   groupEndpoints.getGroup,
   groupEndpoints.getInvite,
   groupEndpoints.listJoinedGroups,
+  catalogEndpoints.listOpenDates,
   catalogEndpoints.listSlots,
   catalogEndpoints.searchRooms,
   userEndpoints.getProfile,

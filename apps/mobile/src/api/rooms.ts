@@ -1,27 +1,14 @@
 import {
   catalogEndpoints,
   type City,
-  type EndpointInput,
   type Page,
   type Room,
-  type RoomSearchResult,
   type Slot,
 } from '@escape-room/contract';
-import {
-  useApiQuery,
-  usePagedApiQuery,
-  type ApiQueryResult,
-  type PagedQueryResult,
-} from './useApiQuery';
+import { useApiQuery, type ApiQueryResult } from './useApiQuery';
 
 export function useCitiesQuery(): ApiQueryResult<Page<City>> {
   return useApiQuery(catalogEndpoints.listCities, {});
-}
-
-export function useRoomSearchQuery(
-  query: EndpointInput<typeof catalogEndpoints.searchRooms, 'query'>,
-): PagedQueryResult<Page<RoomSearchResult>> {
-  return usePagedApiQuery(catalogEndpoints.searchRooms, { query });
 }
 
 export function useRoomQuery(roomId: string): ApiQueryResult<Room> {
@@ -31,4 +18,8 @@ export function useRoomQuery(roomId: string): ApiQueryResult<Room> {
 /** date is YYYY-MM-DD in the venue's time zone. */
 export function useSlotsQuery(roomId: string, date: string): ApiQueryResult<Page<Slot>> {
   return useApiQuery(catalogEndpoints.listSlots, { params: { id: roomId }, query: { date } });
+}
+
+export function useOpenDatesQuery(roomId: string): ApiQueryResult<Page<string>> {
+  return useApiQuery(catalogEndpoints.listOpenDates, { params: { id: roomId } });
 }

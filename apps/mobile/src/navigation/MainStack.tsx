@@ -9,6 +9,8 @@ import { PaymentStatusScreen } from '../features/payment/PaymentStatusScreen';
 import { BalanceHistoryScreen } from '../features/profile/BalanceHistoryScreen';
 import { DeleteAccountScreen } from '../features/profile/DeleteAccountScreen';
 import { EditProfileScreen } from '../features/profile/EditProfileScreen';
+import { WriteReviewScreen } from '../features/reviews/WriteReviewScreen';
+import { RoomDetailScreen } from '../features/room/RoomDetailScreen';
 import { BookingDetailScreen } from '../features/tickets/BookingDetailScreen';
 import { BookingPdfScreen } from '../features/tickets/BookingPdfScreen';
 import { LoadingState } from '../ui/LoadingState';
@@ -42,6 +44,8 @@ export function MainStack(): ReactElement {
       screenLayout={({ children }) => <Suspense fallback={<LoadingState />}>{children}</Suspense>}
     >
       <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen name="RoomDetail" component={RoomDetailScreen} />
+      <Stack.Screen name="WriteReview" component={WriteReviewScreen} />
       <Stack.Screen name="Checkout" component={CheckoutScreen} />
       <Stack.Screen name="PaymentStatus" component={PaymentStatusScreen} />
       <Stack.Screen name="BookingDetail" component={BookingDetailScreen} />

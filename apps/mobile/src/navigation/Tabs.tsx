@@ -8,10 +8,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUnreadCount } from '../api/notifications';
+import { useSavedRoomsPrefetch } from '../api/savedRooms';
+import { ExploreScreen } from '../features/explore/ExploreScreen';
 import { NotificationsScreen } from '../features/notifications/NotificationsScreen';
 import { PushPermissionPrompt } from '../features/notifications/PushPermissionPrompt';
 import { usePushNotifications } from '../features/notifications/usePushNotifications';
 import { ProfileScreen } from '../features/profile/ProfileScreen';
+import { SavedScreen } from '../features/saved/SavedScreen';
 import { TicketsScreen } from '../features/tickets/TicketsScreen';
 import { useOfflineTickets } from '../features/tickets/useOfflineTickets';
 import { Icon } from '../ui/Icon';
@@ -38,6 +41,7 @@ export function Tabs(): ReactElement {
   const insets = useSafeAreaInsets();
   const unreadCount = useUnreadCount();
   usePushNotifications();
+  useSavedRoomsPrefetch();
   useOfflineTickets();
 
   const unreadOptions = {
@@ -71,6 +75,8 @@ export function Tabs(): ReactElement {
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       })}
     >
+      <Tab.Screen name="Explore" component={ExploreScreen} />
+      <Tab.Screen name="Saved" component={SavedScreen} />
       <Tab.Screen name="Tickets" component={TicketsScreen} />
       <Tab.Screen
         name="Notifications"

@@ -28,7 +28,7 @@ export type TabParamList = {
 /** Every param appears in the browser's URL, so it is a string or has a parser in MAIN_PATHS. */
 export type MainParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  RoomDetail: { roomId: string; date?: string };
+  RoomDetail: { roomId: string; date?: string; players?: number; reviewedBookingId?: string };
   Checkout: { roomId: string; slotId: string; date: string; players?: number };
   PaymentStatus: { paymentId: string };
   BookingDetail: { bookingId: string };
@@ -59,7 +59,7 @@ export const MAIN_PATHS: PathConfigMap<MainParamList> = {
       Profile: 'profile',
     },
   },
-  RoomDetail: 'rooms/:roomId',
+  RoomDetail: { path: 'rooms/:roomId', parse: { players: Number } },
   Checkout: { path: 'checkout/:roomId/:slotId', parse: { players: Number } },
   PaymentStatus: 'payments/:paymentId',
   BookingDetail: 'bookings/:bookingId',

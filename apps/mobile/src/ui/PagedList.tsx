@@ -24,6 +24,9 @@ interface PagedListProps<Item> {
   Separator?: ComponentType;
   /** Whether the header and the rows have the screen gutter. */
   isPadded?: boolean;
+  /** Replaces the refetch of query, for a header that shows other queries. */
+  onRefresh?: () => Promise<unknown>;
+  onScroll?: (offsetY: number) => void;
 }
 
 export function PagedList<Item extends { id: string }>({
@@ -34,11 +37,13 @@ export function PagedList<Item extends { id: string }>({
   header,
   Separator,
   isPadded = true,
+  onRefresh,
+  onScroll,
 }: PagedListProps<Item>): ReactElement {
   const { data, error, isFetching, hasNextPage, isFetchNextPageError, refetch, fetchNextPage } =
     query;
   const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
-  const refreshControl = useRefreshControl(refetch);
+  const refreshControl = useRefreshControl(onRefresh ?? refetch);
 
   async function loadNextPage(): Promise<void> {
     if (!hasNextPage || isFetchNextPageError) return;
@@ -81,6 +86,7 @@ export function PagedList<Item extends { id: string }>({
       ListFooterComponent={renderFooter()}
       onEndReached={() => void loadNextPage()}
       onEndReachedThreshold={1}
+      onScroll={({ nativeEvent }) => onScroll?.(nativeEvent.contentOffset.y)}
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"

@@ -32,6 +32,7 @@ const putReview = (author, bookingId, body) =>
 describe('PUT /bookings/:id/review', () => {
   it('creates one review for a booking, and an edit replaces its content', async () => {
     const booking = await insertCompletedBooking(server, room, user);
+    expect((await user.api.get(`/bookings/${booking.id}`)).body.review).toBeNull();
     const { body: review } = await putReview(user, booking.id, { stars: 5, text: ' Genial ' });
     expect(review).toMatchObject({
       userId: user.id,
@@ -45,6 +46,7 @@ describe('PUT /bookings/:id/review', () => {
 
     const { body: editedReview } = await putReview(user, booking.id, { stars: 1 });
     expect(editedReview).toEqual({ ...review, stars: 1, text: '' });
+    expect((await user.api.get(`/bookings/${booking.id}`)).body.review).toEqual(editedReview);
     expect(await getRoomRating(server, room)).toEqual({ ratingAvg: 2.5, ratingCount: 2 });
   });
 

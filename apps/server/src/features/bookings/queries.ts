@@ -7,6 +7,7 @@ import {
 import type { Database } from '../../database/connection';
 import { definePreparedQuery } from '../../database/preparedQuery';
 import { createNotFoundError } from '../../http/ApiError';
+import { buildIsoInstantSql } from '../catalog/instantSql';
 import { buildThumbnailUrlSql } from '../catalog/photoUrls';
 import { sumAmounts, sumAmountsByUser, type Contribution } from './contributions';
 import { buildBookingOverdueSql } from './expireHolds';
@@ -16,7 +17,7 @@ import { formatQrPayload } from './ticketCredentials';
 export type ReadParameters = [publicUrl: string, callerId: string | null, currentTime: Date];
 
 type InstantField = 'startsAt' | 'endsAt' | 'holdUntil' | 'createdAt';
-type DerivedField = 'balanceUsedCents' | 'cancellationDeadline' | 'payers' | 'qrPayload' | 'review';
+type DerivedField = 'balanceUsedCents' | 'cancellationDeadline' | 'payers' | 'qrPayload';
 
 export interface BookingRow
   extends
@@ -57,6 +58,11 @@ export const BOOKING_COLUMNS_SQL = `${COMMON_COLUMNS_SQL},
   bookings.id, bookings.code, bookings.qr_token, bookings.user_id, bookings.status,
   bookings.ends_at, bookings.created_at, bookings.finish_photo_updated_at,
   (SELECT id FROM booking_groups WHERE booking_id = bookings.id) AS group_id,
+  (SELECT json_build_object('id', id, 'userId', user_id, 'roomId', room_id,
+      'bookingId', booking_id, 'stars', stars, 'text', text,
+      'createdAt', ${buildIsoInstantSql('created_at')},
+      'editableUntil', ${buildIsoInstantSql('editable_until')})
+    FROM reviews WHERE booking_id = bookings.id AND user_id = $2) AS review,
   (SELECT coalesce(json_agg(json_build_object('userId', user_id, 'amountCents', amount_cents,
       'name', ${buildUserNameSql('user_id')}, 'isDebit', refund_source_type = 'restoration')
       ORDER BY user_id <> bookings.user_id, user_id), '[]')
@@ -93,7 +99,6 @@ export function convertBookingRow({ contributions, qrToken, ...row }: BookingRow
       firstName: name && getFirstName(name),
       amountCents,
     })),
-    review: null,
   };
 }
 

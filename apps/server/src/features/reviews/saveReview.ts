@@ -1,7 +1,8 @@
 import { addMilliseconds, REVIEW_EDIT_PERIOD_MS, type OwnReview } from '@escape-room/contract';
 import type { Dependencies } from '../../dependencies';
 import { ApiError, createNotFoundError } from '../../http/ApiError';
-import { lockUsers } from '../users/lockUsers';
+import { lockBooking } from '../bookings/lockBookings';
+import { selectActiveUsers } from '../users/queries';
 import { updateRoomReviews } from './updateRoomReviews';
 
 export async function saveReview(
@@ -18,18 +19,15 @@ export async function saveReview(
     .executeTakeFirstOrThrow(() => createNotFoundError('booking', bookingId));
 
   const review = await updateRoomReviews(database, roomId, async (transaction) => {
-    const { status } = await transaction
-      .selectFrom('bookings')
-      .select('status')
-      .where('id', '=', bookingId)
-      .forNoKeyUpdate()
-      .executeTakeFirstOrThrow();
-    const [author] = await lockUsers(transaction, [userId]);
+    const { status } = await lockBooking(transaction, bookingId);
 
     // A review that committed after the deletion request could be missed by the erasure job.
-    if (author?.deletionRequestedAt) {
-      throw new ApiError('unauthorized', `user ${userId} has requested deletion`);
-    }
+    await selectActiveUsers(transaction)
+      .select('id')
+      .where('id', '=', userId)
+      .executeTakeFirstOrThrow(
+        () => new ApiError('unauthorized', `user ${userId} has requested deletion`),
+      );
     if (status !== 'completed') {
       throw new ApiError(
         'booking_not_completed',

@@ -1,0 +1,50 @@
+import type { Venue } from '@escape-room/contract';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useDeviceServices } from '../../device/useDeviceServices';
+import { useErrorTranslator } from '../../i18n/useErrorTranslator';
+import { Button } from '../../ui/Button';
+import { Section } from '../../ui/Section';
+import { Text } from '../../ui/Text';
+import { spacing } from '../../ui/theme';
+import { useToast } from '../../ui/Toast';
+
+export function VenueSections({ venue }: { venue: Venue }): ReactElement {
+  const { t } = useTranslation();
+  const { linkOpener } = useDeviceServices();
+  const showToast = useToast();
+  const translateError = useErrorTranslator();
+
+  function openMap(): void {
+    linkOpener.openMap(venue, venue.name).catch((error) => showToast(translateError(error)));
+  }
+
+  return (
+    <>
+      <Section title={t('room.location')}>
+        <Text>{venue.name}</Text>
+        <Text color="textMuted" selectable>
+          {venue.address}
+        </Text>
+        <Button
+          variant="secondary"
+          icon={MapPin}
+          label={t('room.openInMaps')}
+          onPress={openMap}
+          style={styles.mapButton}
+        />
+      </Section>
+      <Section title={t('room.cancellation')}>
+        <Text color="textMuted">
+          {t('room.cancellationTerms', { count: venue.cancellationCutoffHours })}
+        </Text>
+      </Section>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  mapButton: { marginTop: spacing.md, marginBottom: spacing.sm },
+});

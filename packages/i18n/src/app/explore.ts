@@ -1,0 +1,38 @@
+import type { Translations } from '../translations';
+
+const en = {
+  city: 'City',
+  allCities: 'All cities',
+  useLocation: 'Use my location',
+  useLocationDescription: 'Picks the nearest city and shows the closest rooms first.',
+  locationUnavailable: "We couldn't get your location. Allow it in your settings, or pick a city.",
+  anyDate: 'Any date',
+  players: 'Players',
+  anyPlayerCount: 'Any',
+  roomType: 'Room type',
+  allTypes: 'All',
+  noOpenTimes: 'No open times for now',
+  emptyTitle: 'No rooms match',
+  emptyMessage: 'Try another date, type or number of players.',
+  resetFilters: 'Reset filters',
+};
+
+const es: Translations<typeof en> = {
+  city: 'Ciudad',
+  allCities: 'Todo el país',
+  useLocation: 'Usar mi ubicación',
+  useLocationDescription: 'Elige la ciudad más cercana y ordena las salas por distancia.',
+  locationUnavailable:
+    'No pudimos obtener tu ubicación. Dale permiso en los ajustes o elegí una ciudad.',
+  anyDate: 'Sin fecha',
+  players: 'Jugadores',
+  anyPlayerCount: 'Todos',
+  roomType: 'Tipo de sala',
+  allTypes: 'Todas',
+  noOpenTimes: 'Sin horarios libres por ahora',
+  emptyTitle: 'Ninguna sala coincide',
+  emptyMessage: 'Probá con otra fecha, otro tipo u otra cantidad de jugadores.',
+  resetFilters: 'Borrar filtros',
+};
+
+export const exploreText = { en, es };
