@@ -4,6 +4,7 @@ import type { AppDependencies } from './dependencies';
 import { createBookingsFeature } from './features/bookings/feature';
 import { createTicketsFeature } from './features/bookings/tickets/feature';
 import { createCatalogFeature } from './features/catalog/feature';
+import { createCheckInsFeature } from './features/checkIns/feature';
 import type { Feature } from './features/Feature';
 import { createHealthFeature } from './features/health/feature';
 import { createLedgerFeature } from './features/ledger/feature';
@@ -32,6 +33,7 @@ const FEATURE_FACTORIES: ((dependencies: AppDependencies) => Feature)[] = [
   createNotificationsFeature,
   createLedgerFeature,
   createBookingsFeature,
+  createCheckInsFeature,
   createTicketsFeature,
 ];
 

@@ -3,6 +3,7 @@ import { registerBalanceAdjustments } from './commands/balanceAdjustment';
 import { registerCancelBooking } from './commands/cancelBooking';
 import { registerCheckIntegrity } from './commands/checkIntegrity';
 import { registerExportBookings } from './commands/exportBookings';
+import { registerGrantGameMaster, registerRevokeGameMaster } from './commands/gameMaster';
 import { registerHideReview } from './commands/hideReview';
 import { registerImportCatalog } from './commands/importCatalog';
 import { registerCloseSlots, registerOpenSlots } from './commands/slotClosure';
@@ -11,6 +12,8 @@ import type { RunWithContext } from './context';
 export const COMMAND_REGISTRATIONS: ((program: Command, runWithContext: RunWithContext) => void)[] =
   [
     registerImportCatalog,
+    registerGrantGameMaster,
+    registerRevokeGameMaster,
     registerCloseSlots,
     registerOpenSlots,
     registerHideReview,

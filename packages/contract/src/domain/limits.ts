@@ -24,6 +24,8 @@ export const SHARE_CLAIM_DURATION_MS = 10 * MINUTE_MS;
 
 export const CHECK_IN_LEAD_TIME_MS = 30 * MINUTE_MS;
 export const CHECK_IN_GRACE_PERIOD_MS = 60 * MINUTE_MS;
+/** A Game Master's day starts and ends at this hour, in the venue's time zone. */
+export const VENUE_DAY_START_HOUR = 6;
 export const FINISH_PHOTO_MAX_SIDE_PX = 1600;
 
 export const MAX_STAR_COUNT = 5;
