@@ -7,13 +7,12 @@ import {
   getSampleDirectory,
   importDirectory,
   importFiles,
+  NO_CHANGES,
   readCleanFile,
 } from '../support/catalogFiles';
 import { startTestServer } from '../support/testServer';
 
 const SATURDAY = '2027-01-16';
-const NO_CHANGES =
-  'venues: 0 created, 0 updated\nrooms: 0 created, 0 updated\nschedules: 0 created, 0 updated';
 const [venuesCsv, roomsCsv] = await Promise.all(['venues', 'rooms'].map(readCleanFile));
 let server;
 

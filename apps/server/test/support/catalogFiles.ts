@@ -8,6 +8,8 @@ import { importCatalog } from '../../src/features/catalog/importer/importCatalog
 import { resolvePackagePath } from '../../src/packagePath';
 import { CommandError } from '../../src/runCommand';
 
+export const NO_CHANGES =
+  'venues: 0 created, 0 updated\nrooms: 0 created, 0 updated\nschedules: 0 created, 0 updated';
 const EXCEL_EPOCH_MS = Date.UTC(1899, 11, 30);
 const RELATIONSHIP_URL = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
 

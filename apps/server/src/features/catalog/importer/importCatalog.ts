@@ -11,6 +11,7 @@ import { loadCatalog } from './loadCatalog';
 import { mergeCatalog } from './mergeCatalog';
 import type { DateOrder } from './parseDay';
 import { readCatalogFiles, type CatalogFiles } from './readCatalogFiles';
+import type { Catalog } from './records';
 import { stagePhotos, storeStagedPhotos } from './stagePhotos';
 import { validateCatalog } from './validateCatalog';
 import { validateSchedules } from './validateSchedules';
@@ -35,8 +36,14 @@ export async function lockCatalog(transaction: Transaction): Promise<void> {
 async function validateTimeZones(
   transaction: Transaction,
   { venues }: CatalogFiles,
+  storedCatalog: Catalog,
   log: ImportLog,
 ): Promise<void> {
+  // pg_timezone_names reads every zone file, so it is queried only for a new zone.
+  const storedNames = new Set([...storedCatalog.venues.values()].map((venue) => venue.timeZone));
+  if (venues.rows.every(({ values }) => !values.timeZone || storedNames.has(values.timeZone)))
+    return;
+
   const { rows } = await sql<{
     name: string;
   }>`SELECT lower(name) AS name FROM pg_timezone_names`.execute(transaction);
@@ -69,7 +76,7 @@ export async function importCatalog(
     const currentTime = clock.getCurrentTime();
     const storedCatalog = await loadCatalog(transaction);
     const catalog = mergeCatalog(storedCatalog, files, photoHashesByPath);
-    await validateTimeZones(transaction, files, log);
+    await validateTimeZones(transaction, files, storedCatalog, log);
     validateCatalog(files, catalog, log);
     validateSchedules(files, catalog, currentTime, log);
     if (log.errorCount > 0) {

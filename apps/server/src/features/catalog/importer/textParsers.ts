@@ -1,7 +1,7 @@
 import { emailSchema } from '@escape-room/contract';
 import { Temporal } from 'temporal-polyfill';
 import { normalizeCatalogKey } from '../normalizeCatalogKey';
-import { getCellText, normalizeKeyword, type Cell } from './cell';
+import { foldText, getCellText, normalizeKeyword, type Cell } from './cell';
 import { CatalogInputError } from './ImportLog';
 
 const MAX_LINE_LENGTH = 200;
@@ -51,7 +51,7 @@ export function parseEmail(cell: Cell): string {
 
 /** Refuses offsets and abbreviations, which PostgreSQL and Intl interpret differently. */
 export function parseTimeZone(cell: Cell): string {
-  const name = parseLine(cell)
+  const name = foldText(cell)
     .replace(/ ?\/ ?/g, '/')
     .replaceAll(' ', '_');
   try {
