@@ -159,4 +159,6 @@ export interface DeviceServices {
   checkoutLauncher: CheckoutLauncher;
   /** Null if Google sign-in is not configured. */
   googleIdentity: GoogleIdentity | null;
+  /** Loads the app's code again, at the current screen; browsers only. */
+  reloadApp?: () => void;
 }

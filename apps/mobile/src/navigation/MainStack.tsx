@@ -2,7 +2,7 @@ import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
-import { lazy, Suspense, type ReactElement } from 'react';
+import { lazy, type ReactElement } from 'react';
 import { GroupPaymentScreen } from '../features/groups/GroupPaymentScreen';
 import { JoinGroupScreen } from '../features/groups/JoinGroupScreen';
 import { PaymentStatusScreen } from '../features/payment/PaymentStatusScreen';
@@ -13,8 +13,8 @@ import { WriteReviewScreen } from '../features/reviews/WriteReviewScreen';
 import { RoomDetailScreen } from '../features/room/RoomDetailScreen';
 import { BookingDetailScreen } from '../features/tickets/BookingDetailScreen';
 import { BookingPdfScreen } from '../features/tickets/BookingPdfScreen';
-import { LoadingState } from '../ui/LoadingState';
 import type { MainParamList } from './routes';
+import { ScreenBoundary } from './ScreenBoundary';
 import { Tabs } from './Tabs';
 
 const CheckoutScreen = lazy(async () => ({
@@ -41,7 +41,7 @@ export function MainStack(): ReactElement {
         headerShown: false,
         ...(route.name === 'Checkout' && SHEET_OPTIONS),
       })}
-      screenLayout={({ children }) => <Suspense fallback={<LoadingState />}>{children}</Suspense>}
+      screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
     >
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="RoomDetail" component={RoomDetailScreen} />

@@ -90,5 +90,11 @@ export function Tabs(): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
   label: { fontFamily: 'System', fontWeight: '600', lineHeight: typography.caption.lineHeight },
-  badge: { color: colors.onAccent, fontWeight: '600' },
+  badge: {
+    zIndex: 1,
+    color: colors.onAccent,
+    fontFamily: 'System',
+    fontSize: typography.caption.fontSize,
+    fontWeight: '600',
+  },
 }));

@@ -1,7 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, MAX_COLUMN_WIDTH, radius, spacing } from './theme';
+
+// react-native-web withholds the dialog role and the focus trap until its animation has ended.
+const ANIMATION_TYPE = Platform.OS === 'web' ? 'none' : 'fade';
+const MAX_DIALOG_WIDTH = 400;
 
 interface ModalOverlayProps {
   isVisible: boolean;
@@ -12,7 +16,7 @@ interface ModalOverlayProps {
   children: ReactNode;
 }
 
-/** The scrim and the panel that Dialog and Sheet share. */
+/** The scrim and the panel that ConfirmationDialog and Sheet share. */
 export function ModalOverlay({
   isVisible,
   accessibilityLabel,
@@ -31,6 +35,7 @@ export function ModalOverlay({
   return (
     <Modal
       transparent
+      animationType={ANIMATION_TYPE}
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={accessibilityLabel}
@@ -64,8 +69,6 @@ export function ModalOverlay({
     </Modal>
   );
 }
-
-const MAX_DIALOG_WIDTH = 400;
 
 const useStyles = createThemedStyles((colors) => ({
   overlay: {

@@ -49,6 +49,7 @@ export function TextField({
           accessibilityHint={errorMessage ?? hint}
           placeholderTextColor={colors.textMuted}
           selectionColor={colors.accent}
+          submitBehavior={inputProps.enterKeyHint === 'next' ? 'submit' : undefined}
           secureTextEntry={isPassword && !isRevealed}
           {...(isPassword && { autoCapitalize: 'none', autoCorrect: false })}
           {...inputProps}

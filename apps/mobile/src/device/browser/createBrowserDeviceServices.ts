@@ -34,5 +34,6 @@ export function createBrowserDeviceServices({
     linkOpener,
     checkoutLauncher: { CheckoutView },
     googleIdentity: googleWebClientId ? createGoogleIdentity(googleWebClientId) : null,
+    reloadApp: () => window.location.reload(),
   };
 }

@@ -65,9 +65,21 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactEl
           <TextLink label={t('auth.forgotPassword')} onPress={() => openForm('ForgotPassword')} />
         </View>
         <ErrorBanner error={signIn.error} />
-        <Button label={t('auth.signIn')} isLoading={signIn.isPending} onPress={submitForm} />
+        <View style={styles.actions}>
+          <Button
+            variant="secondary"
+            label={t('auth.signUp')}
+            onPress={() => openForm('SignUp')}
+            style={styles.action}
+          />
+          <Button
+            label={t('auth.signIn')}
+            isLoading={signIn.isPending}
+            onPress={submitForm}
+            style={styles.action}
+          />
+        </View>
         <GoogleSignIn />
-        <Button variant="secondary" label={t('auth.signUp')} onPress={() => openForm('SignUp')} />
       </View>
     </Screen>
   );
@@ -75,5 +87,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactEl
 
 const styles = StyleSheet.create({
   form: { gap: spacing.md, paddingHorizontal: SCREEN_GUTTER, paddingTop: spacing.lg },
+  actions: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.md },
+  action: { flexGrow: 1, minWidth: '45%' },
   forgotPassword: { alignItems: 'flex-end', marginVertical: -spacing.md },
 });

@@ -19,7 +19,6 @@ import { Screen } from '../../ui/Screen';
 import { useAuthFlow } from './AuthFlowProvider';
 import { GoogleSignIn } from './GoogleSignIn';
 import { InviteNotice } from './InviteNotice';
-import { ConsumerLinks } from './ServerPageLinks';
 import { TermsCheckbox } from './TermsCheckbox';
 import { useEmailFieldProps } from './useEmailFieldProps';
 import { useInitialContactChannel } from './useInitialContactChannel';
@@ -50,9 +49,20 @@ export function SignUpScreen({ navigation }: AuthScreenProps<'SignUp'>): ReactEl
   });
   const submitForm = handleSubmit((body) => signUp.mutate({ body }));
 
+  const signInButton = (
+    <Button variant="text" label={t('auth.signIn')} onPress={() => navigation.popTo('SignIn')} />
+  );
+  const footer = (
+    <>
+      {signUp.error?.code !== 'email_taken' && <ErrorBanner error={signUp.error} />}
+      <Button label={t('auth.createAccount')} isLoading={signUp.isPending} onPress={submitForm} />
+    </>
+  );
+
   return (
-    <Screen title={t('auth.signUpTitle')} footer={<ConsumerLinks />}>
+    <Screen title={t('auth.signUpTitle')} headerAction={signInButton} footer={footer}>
       {inviteToken !== null && <InviteNotice token={inviteToken} />}
+      <GoogleSignIn />
       <FormTextField
         control={control}
         name="name"
@@ -92,14 +102,6 @@ export function SignUpScreen({ navigation }: AuthScreenProps<'SignUp'>): ReactEl
             onChange={field.onChange}
           />
         )}
-      />
-      {signUp.error?.code !== 'email_taken' && <ErrorBanner error={signUp.error} />}
-      <Button label={t('auth.createAccount')} isLoading={signUp.isPending} onPress={submitForm} />
-      <GoogleSignIn />
-      <Button
-        variant="text"
-        label={t('auth.haveAccount')}
-        onPress={() => navigation.popTo('SignIn')}
       />
     </Screen>
   );

@@ -49,10 +49,11 @@ function useAgeText(createdAt: string): string {
   const { t } = useTranslation();
   const language = useLanguage();
   const ageMs = useServerTime(MINUTE_MS).getTime() - Date.parse(createdAt);
+  // After an offline launch only the device's clock is known, and it can be behind createdAt.
+  if (ageMs >= DAY_MS || ageMs < -HOUR_MS) return formatAccountDate(createdAt, language);
   if (ageMs < MINUTE_MS) return t('inbox.age.now');
   if (ageMs < HOUR_MS) return t('inbox.age.minutes', { minutes: Math.floor(ageMs / MINUTE_MS) });
-  if (ageMs < DAY_MS) return t('inbox.age.hours', { hours: Math.floor(ageMs / HOUR_MS) });
-  return formatAccountDate(createdAt, language);
+  return t('inbox.age.hours', { hours: Math.floor(ageMs / HOUR_MS) });
 }
 
 export function NotificationRow({

@@ -3,7 +3,7 @@ import { formatDateTime } from '@escape-room/i18n';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { ApiQueryResult } from '../../api/useApiQuery';
+import type { PagedQueryResult } from '../../api/useApiQuery';
 import { RoomPhoto } from '../../components/RoomPhoto';
 import { useErrorTranslator } from '../../i18n/useErrorTranslator';
 import { useLanguage } from '../../i18n/useLanguage';
@@ -42,11 +42,12 @@ function AffectedBooking({ booking }: { booking: Booking }): ReactElement {
 export function AffectedBookings({
   query,
 }: {
-  query: ApiQueryResult<Page<Booking>>;
+  query: PagedQueryResult<Page<Booking>>;
 }): ReactElement {
   const { t } = useTranslation();
   const translateError = useErrorTranslator();
-  const { data: page, error, refetch } = query;
+  const { data, error, refetch } = query;
+  const page = data?.pages[0];
 
   if (error)
     return (

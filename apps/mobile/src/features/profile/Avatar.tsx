@@ -6,10 +6,10 @@ import { Text } from '../../ui/Text';
 import { createThemedStyles, radius } from '../../ui/theme';
 
 function getInitials(name: string): string {
-  return name
-    .split(/\s+/, 2)
-    .map((word) => Array.from(word)[0])
-    .join('');
+  const [firstInitial = '', ...otherInitials] = name
+    .split(/\s+/)
+    .map((word) => Array.from(word)[0]);
+  return firstInitial + (otherInitials.at(-1) ?? '');
 }
 
 /** The initials lie under the photo, so they also show while it loads and when offline. */

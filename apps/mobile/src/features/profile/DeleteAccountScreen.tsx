@@ -1,10 +1,10 @@
-import { bookingEndpoints, userEndpoints } from '@escape-room/contract';
+import { userEndpoints } from '@escape-room/contract';
 import { formatMoney } from '@escape-room/i18n';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useBookingListQuery } from '../../api/bookings';
 import { useProfile } from '../../api/profile';
 import { useApiMutation } from '../../api/useApiMutation';
-import { useApiQuery } from '../../api/useApiQuery';
 import { useServerPageOpener } from '../../components/useServerPageOpener';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useSession } from '../../session/sessionContext';
@@ -23,9 +23,7 @@ export function DeleteAccountScreen(): ReactElement {
   const { balanceCents } = useProfile();
   const amount = formatMoney(balanceCents, useLanguage());
   const [isDialogVisible, setIsDialogVisible] = useState(false);
-  const bookingsQuery = useApiQuery(bookingEndpoints.listBookings, {
-    query: { period: 'upcoming' },
-  });
+  const bookingsQuery = useBookingListQuery('upcoming');
   const deletion = useApiMutation(userEndpoints.deleteAccount, {
     onSuccess: () => endSession('deleted'),
   });
