@@ -3,6 +3,10 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import { lazy, type ReactElement } from 'react';
+import { GameMasterGuard } from '../features/gameMaster/GameMasterGuard';
+import { GameMasterPanelScreen } from '../features/gameMaster/GameMasterPanelScreen';
+import { ScannerScreen } from '../features/gameMaster/ScannerScreen';
+import { UploadQueueProvider } from '../features/gameMaster/UploadQueueProvider';
 import { GroupPaymentScreen } from '../features/groups/GroupPaymentScreen';
 import { JoinGroupScreen } from '../features/groups/JoinGroupScreen';
 import { PaymentStatusScreen } from '../features/payment/PaymentStatusScreen';
@@ -37,6 +41,7 @@ const SHEET_OPTIONS: NativeStackNavigationOptions = {
 export function MainStack(): ReactElement {
   return (
     <Stack.Navigator
+      layout={({ children }) => <UploadQueueProvider>{children}</UploadQueueProvider>}
       screenOptions={({ route }) => ({
         headerShown: false,
         ...(route.name === 'Checkout' && SHEET_OPTIONS),
@@ -55,6 +60,10 @@ export function MainStack(): ReactElement {
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />
       <Stack.Screen name="BalanceHistory" component={BalanceHistoryScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+      <Stack.Group screenLayout={({ children }) => <GameMasterGuard>{children}</GameMasterGuard>}>
+        <Stack.Screen name="GameMasterPanel" component={GameMasterPanelScreen} />
+        <Stack.Screen name="Scanner" component={ScannerScreen} />
+      </Stack.Group>
     </Stack.Navigator>
   );
 }

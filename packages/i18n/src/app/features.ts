@@ -4,6 +4,7 @@ export { checkoutText as checkout } from './checkout';
 export { commonText as common } from './common';
 export { errorText as errors } from './errors';
 export { exploreText as explore } from './explore';
+export { gameMasterText as gameMaster } from './gameMaster';
 export { groupsText as groups } from './groups';
 export { inboxText as inbox } from './inbox';
 export { paymentText as payment } from './payment';
