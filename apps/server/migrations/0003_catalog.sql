@@ -1,9 +1,16 @@
+CREATE EXTENSION IF NOT EXISTS cube;
+
 CREATE TYPE room_type AS ENUM ('horror', 'adventure', 'mystery', 'sci-fi', 'kids', 'other');
 
 -- Removes differences of case, accents and spacing.
 CREATE FUNCTION normalize_search_text(value text) RETURNS text
   LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
   RETURN lower(regexp_replace(normalize(value, NFKD), '[\u0300-\u036f\s]', '', 'g') COLLATE "C");
+
+-- The distance between two points of the unit sphere sorts as their great-circle distance does.
+CREATE FUNCTION calculate_unit_vector(lat double precision, lng double precision) RETURNS cube
+  LANGUAGE sql IMMUTABLE PARALLEL SAFE
+  RETURN cube(ARRAY[cosd(lat) * cosd(lng), cosd(lat) * sind(lng), sind(lat)]);
 
 CREATE TABLE venues (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -15,6 +22,7 @@ CREATE TABLE venues (
   address text NOT NULL,
   lat double precision NOT NULL,
   lng double precision NOT NULL,
+  unit_vector cube NOT NULL GENERATED ALWAYS AS (calculate_unit_vector(lat, lng)) STORED,
   time_zone text NOT NULL,
   email text,
   phone text,
@@ -24,6 +32,7 @@ CREATE TABLE venues (
 );
 CREATE INDEX ON venues (city_key);
 CREATE INDEX ON venues (time_zone);
+CREATE INDEX ON venues USING gist (unit_vector);
 
 CREATE TABLE game_master_venues (
   user_id uuid NOT NULL REFERENCES users,

@@ -67,6 +67,12 @@ describe('the clean catalog, saved again', () => {
       'csv',
       (rows) => formatCsv(rows.map((cells) => ['', ...cells, 'Notas'].reverse())),
     ],
+    [
+      'rows of units and totals',
+      'csv',
+      ([header, ...rows]) =>
+        formatCsv([header, ['-', 'min', '$'], ...rows, ['Total', '', '54.500']]),
+    ],
     ['text cells', 'xlsx', (rows) => createWorkbook(rows)],
     [
       'typed cells after a cover sheet',

@@ -6,6 +6,7 @@ import type { Dependencies } from '../../dependencies';
 import { createPage, decodeCursor } from '../../http/pagination';
 import { buildIsoInstantSql } from './instantSql';
 import { buildRoomSummarySql } from './roomSummarySql';
+import { roundDegrees } from './roundDegrees';
 import { buildLocalDateSql, buildSlotOnDateSql, buildSlotOpenSql } from './slotAvailability';
 
 const NEXT_SLOT_COUNT = 3;
@@ -17,8 +18,8 @@ const cursorSchema = z.tuple([z.number(), idSchema]);
 type BindParameter = (value: unknown, sqlType: string) => string;
 
 interface SortOrder {
-  /** Joins `rooms` and `venues` in result order, so that LIMIT ends the scan. */
-  fromSql: string;
+  /** Yields `rooms` in result order, so that LIMIT ends the scan. */
+  roomsSql: string;
   sortValueSql: string;
   direction: 'ASC' | 'DESC';
   distanceSql: string;
@@ -31,32 +32,47 @@ interface SearchRow {
 }
 
 const RATING_ORDER: SortOrder = {
-  fromSql: 'rooms, LATERAL (SELECT * FROM venues WHERE id = rooms.venue_id OFFSET 0) AS venues',
+  roomsSql: 'rooms',
   sortValueSql: 'rooms.rating_avg',
   direction: 'DESC',
   distanceSql: 'NULL',
 };
 
-function createDistanceOrder(latSql: string, lngSql: string, cityKeySql?: string): SortOrder {
-  const latSineSql = `sin(radians(lat - ${latSql}) / 2)`;
-  const lngSineSql = `sin(radians(lng - ${lngSql}) / 2)`;
-  const haversineSql = `${latSineSql} ^ 2 + cos(radians(lat)) * cos(radians(${latSql})) * ${lngSineSql} ^ 2`;
+function createDistanceOrder(
+  originSql: string,
+  minChordLengthSql: string,
+  cityKeySql: string | undefined,
+): SortOrder {
+  // A null LIMIT removes no row. It makes the planner prefer a plan that returns rows lazily.
+  // On a city's venues it would lower the estimate to one row, and all their rooms would be sorted.
+  const limitSql = 'LIMIT (SELECT NULL::integer)';
   return {
-    fromSql: `(
-      SELECT *, ${EARTH_DIAMETER_KM} * asin(sqrt(least(1, ${haversineSql}))) AS distance_km
-      FROM venues ${cityKeySql ? `WHERE city_key = ${cityKeySql}` : ''}
-      ORDER BY distance_km
-    ) AS venues, LATERAL (SELECT * FROM rooms WHERE venue_id = venues.id OFFSET 0) AS rooms`,
-    sortValueSql: 'venues.distance_km',
+    roomsSql: `(
+      SELECT rooms.*, chord_length
+      FROM (
+        SELECT id, unit_vector <-> ${originSql} AS chord_length FROM venues
+        ${cityKeySql ? `WHERE city_key = ${cityKeySql}` : ''}
+        ORDER BY chord_length ${cityKeySql ? '' : limitSql}
+      ) AS venues, LATERAL (SELECT * FROM rooms WHERE venue_id = venues.id OFFSET 0) AS rooms
+      WHERE chord_length >= ${minChordLengthSql}
+      ORDER BY chord_length, rooms.id ${limitSql}
+    ) AS rooms`,
+    sortValueSql: 'rooms.chord_length',
     direction: 'ASC',
-    distanceSql: 'round(venues.distance_km * 100) / 100',
+    distanceSql: `round(${EARTH_DIAMETER_KM} * asin(least(1, rooms.chord_length / 2)) * 100) / 100`,
   };
 }
 
 /** Evaluated once, so that a date on which every room is closed does not probe every room. */
 function buildDateHasSlotsSql(dateSql: string, currentTimeSql: string): string {
   return `EXISTS (
-    SELECT FROM (SELECT DISTINCT time_zone FROM venues) AS venues
+    WITH RECURSIVE time_zones (time_zone) AS (
+      SELECT min(time_zone) FROM venues
+      UNION ALL
+      SELECT (SELECT min(time_zone) FROM venues WHERE time_zone > time_zones.time_zone)
+      FROM time_zones WHERE time_zone IS NOT NULL
+    )
+    SELECT FROM time_zones AS venues
     WHERE ${dateSql} - ${buildLocalDateSql(currentTimeSql)} BETWEEN 0 AND ${BOOKING_HORIZON_DAYS}
       AND (
         SELECT max(starts_at) FROM slots
@@ -73,12 +89,16 @@ function buildSearchSql(
 ): string {
   const currentTimeSql = bindParameter(currentTime, 'timestamptz');
   const cityKeySql = city && `(SELECT normalize_search_text(${bindParameter(city, 'text')}))`;
-  // Rounding prevents an underflow error when the haversine squares a difference such as 1e-300.
-  const bindDegrees = (degrees: number): string => bindParameter(degrees.toFixed(7), 'float8');
-  const { fromSql, sortValueSql, direction, distanceSql } =
+  const bindDegrees = (degrees: number): string => bindParameter(roundDegrees(degrees), 'float8');
+  const sortKey = decodeCursor(cursor, cursorSchema);
+  const { roomsSql, sortValueSql, direction, distanceSql } =
     lat === undefined || lng === undefined
       ? RATING_ORDER
-      : createDistanceOrder(bindDegrees(lat), bindDegrees(lng), cityKeySql);
+      : createDistanceOrder(
+          `(SELECT calculate_unit_vector(${bindDegrees(lat)}, ${bindDegrees(lng)}))`,
+          bindParameter(sortKey?.[0] ?? 0, 'float8'),
+          cityKeySql,
+        );
 
   const roomConditions = ['rooms.active'];
   const slotConditions = ['slots.room_id = rooms.id', buildSlotOpenSql(currentTimeSql)];
@@ -89,6 +109,12 @@ function buildSearchSql(
       `${bindParameter(players, 'integer')} BETWEEN rooms.min_players AND rooms.max_players`,
     );
   }
+  if (lat !== undefined) {
+    // Evaluated once, so that filters that match no room do not probe every venue.
+    roomConditions.push(
+      `(SELECT max(rating_avg) FROM rooms WHERE ${roomConditions.join(' AND ')}) IS NOT NULL`,
+    );
+  }
   if (date) {
     const dateSql = bindParameter(date, 'date');
     slotConditions.push(buildSlotOnDateSql(dateSql));
@@ -97,7 +123,6 @@ function buildSearchSql(
       buildDateHasSlotsSql(dateSql, currentTimeSql),
     );
   }
-  const sortKey = decodeCursor(cursor, cursorSchema);
   if (sortKey) {
     roomConditions.push(
       `(${sortValueSql}, rooms.id) ${direction === 'ASC' ? '>' : '<'}
@@ -107,7 +132,8 @@ function buildSearchSql(
 
   return `
     SELECT rooms.id, ${sortValueSql} AS sort_value, row_to_json(card)::text AS card_json
-    FROM ${fromSql},
+    FROM ${roomsSql},
+      LATERAL (SELECT * FROM venues WHERE id = rooms.venue_id OFFSET 0) AS venues,
       LATERAL (
         SELECT json_agg(slot) AS list FROM (
           SELECT slots.id, ${buildIsoInstantSql('slots.starts_at')} AS "startsAt" FROM slots

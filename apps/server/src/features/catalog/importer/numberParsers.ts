@@ -1,3 +1,4 @@
+import { roundDegrees } from '../roundDegrees';
 import { foldText, type Cell } from './cell';
 import { CatalogInputError } from './ImportLog';
 
@@ -7,6 +8,7 @@ const CENTS_TOLERANCE = 1e-4;
 
 const DECIMAL_PATTERN = /^[+-]?\d+(?:[.,]\d+)?(?:e[+-]?\d+)?$/;
 const GROUPED_PATTERN = /^[1-9]\d{0,2}([., '’])\d{3}(?:\1\d{3})*(?:(?!\1)[.,]\d+)?$/;
+const NEGATIVE_PATTERN = /^(?:[−–-] ?(.+)|\((.+)\)|(.+)-)$/;
 const CURRENCY_PATTERN = /^(?:ars ?\$?|(?:ar)?\$) ?| ?(?:ars|pesos|\$|[.,]-)$/g;
 
 export const MINUTES_PATTERN = / ?(?:min|mins|minutos|minutes)\.?$/;
@@ -57,15 +59,13 @@ export function parsePriceCents(cell: Cell): number {
 export function createCoordinateParser(maxDegrees: number): (cell: Cell) => number {
   return (cell) => {
     const degrees = parseDecimal(
-      foldText(cell)
-        .replace(/^[−–-] ?/, '-')
-        .replace(/ ?°$/, ''),
+      foldText(cell).replace(NEGATIVE_PATTERN, '-$1$2$3').replace(/ ?°$/, ''),
     );
     if (Number.isNaN(degrees) || Math.abs(degrees) > maxDegrees) {
       throw new CatalogInputError(
         `must be decimal degrees from -${maxDegrees} to ${maxDegrees}, such as -34.6037`,
       );
     }
-    return degrees;
+    return roundDegrees(degrees);
   };
 }

@@ -1,4 +1,5 @@
 import { dateSchema } from '@escape-room/contract';
+import { addDays } from '@escape-room/i18n';
 import { foldText, normalizeKeyword, type Cell } from './cell';
 import { CatalogInputError } from './ImportLog';
 
@@ -31,6 +32,9 @@ const MONTH_NAMES = [
   ['november', 'noviembre'],
   ['december', 'diciembre'],
 ];
+const SPREADSHEET_EPOCH_DATE = '1899-12-30';
+/** The day numbers of 2023 to 2036, which a date cell shows when it loses its format. */
+const DATE_SERIAL_PATTERN = /^4[5-9]\d{3}$/;
 const MIDNIGHT_SUFFIX_PATTERN = /[t ]0?0:00(?::00(?:\.0+)?)?z?$/;
 
 /** Returns the 1-based index of the only entry that has a name starting with prefix. */
@@ -49,6 +53,7 @@ function buildDate(year: string, month: string | number, day: string): string | 
 }
 
 function parseDate(text: string, dateOrder: DateOrder | undefined): string | undefined {
+  if (DATE_SERIAL_PATTERN.test(text)) return addDays(SPREADSHEET_EPOCH_DATE, Number(text));
   const parts = text.replace(MIDNIGHT_SUFFIX_PATTERN, '').split(/ del? |[\s,./-]+/);
   const [first, second, third] = parts;
   if (!first || !second || !third || parts.length > 3) return undefined;

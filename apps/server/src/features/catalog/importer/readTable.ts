@@ -12,6 +12,9 @@ const MAX_CELL_LENGTH = 32_767;
 const FORMULA_ERROR_PATTERN =
   /^#(?:[¡¿]?(?:REF|VALUE|VALOR|DIV\/0|NAME|NOMBRE|NUM|NULL|NULO|ERROR|SPILL)[!?]|N\/[AD]|#{2,})$/;
 
+const UNITS_ROW_PATTERN = /^(?:min|hs?|hours|horas|ars|pesos|deg){0,20}$/;
+const TOTALS_ROW_PATTERN = /^total(?:es|s)?\d*$/;
+
 interface Column<Value> {
   name: string;
   parseCell: (cell: Cell) => Value;
@@ -52,6 +55,12 @@ function parseValue<Value>({ parseCell, emptyValue }: Column<Value>, cell: Cell)
   if (text !== '') return parseCell(cell);
   if (emptyValue === undefined) throw new CatalogInputError('must not be empty');
   return emptyValue;
+}
+
+/** True for a row of totals, units or punctuation. */
+function isAnnotationRow(cells: Cell[]): boolean {
+  const keyword = normalizeKeyword(cells.join(''));
+  return UNITS_ROW_PATTERN.test(keyword) || TOTALS_ROW_PATTERN.test(keyword);
 }
 
 function validateHeader(
@@ -98,7 +107,14 @@ function parseRows<Values>(
       )
       .filter(([, index]) => index >= 0),
   );
-  return dataRows.map(({ rowNumber, cells }) => {
+  return dataRows.flatMap(({ rowNumber, cells }) => {
+    if (isAnnotationRow(cells)) {
+      log.reportWarning(
+        { fileName, rowNumber },
+        'is ignored: it has only totals, units or punctuation',
+      );
+      return [];
+    }
     const getLocation = (field: keyof Values): SourceLocation => ({
       fileName,
       rowNumber,
