@@ -1,7 +1,13 @@
 const SERVER_FEATURES = '^apps/server/src/features';
 
 /** From the lowest layer up. A feature that is not listed is in the top layer. */
-const SERVER_FEATURE_LAYERS = [['users'], ['notifications'], ['catalog', 'ledger'], ['bookings']];
+const SERVER_FEATURE_LAYERS = [
+  ['users'],
+  ['notifications'],
+  ['catalog', 'ledger'],
+  ['bookings'],
+  ['reviews'],
+];
 
 const SERVER_ENTRY_POINTS = '^apps/server/src/(main|backoffice/main)\\.ts$';
 

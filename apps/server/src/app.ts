@@ -1,6 +1,7 @@
 import { DAY_MS } from '@escape-room/contract';
 import type { FastifyInstance } from 'fastify';
 import type { AppDependencies } from './dependencies';
+import { createAccountDeletionFeature } from './features/accountDeletion/feature';
 import { createBookingsFeature } from './features/bookings/feature';
 import { createTicketsFeature } from './features/bookings/tickets/feature';
 import { createCatalogFeature } from './features/catalog/feature';
@@ -35,6 +36,7 @@ const FEATURE_FACTORIES: ((dependencies: AppDependencies) => Feature)[] = [
   createBookingsFeature,
   createCheckInsFeature,
   createTicketsFeature,
+  createAccountDeletionFeature,
 ];
 
 export interface App {

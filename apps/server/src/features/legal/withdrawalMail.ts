@@ -70,16 +70,19 @@ export async function mailWithdrawalReceipt(
   if (!request) return;
   const { language } = request;
   const { receiptMail, nextSteps } = withdrawalText[language];
-  await mailSender.sendMail({
-    to: request.email,
-    replyTo: config.operatorEmail,
-    ...renderMail({
-      language,
-      subject: receiptMail.formatSubject(formatRequestCode(request.requestNumber)),
-      paragraphs: [nextSteps],
-      details: listReceiptDetails(request, language),
-      footnote: receiptMail.footnote,
-    }),
-  });
+  // The erasure of the requester's account empties email.
+  if (request.email) {
+    await mailSender.sendMail({
+      to: request.email,
+      replyTo: config.operatorEmail,
+      ...renderMail({
+        language,
+        subject: receiptMail.formatSubject(formatRequestCode(request.requestNumber)),
+        paragraphs: [nextSteps],
+        details: listReceiptDetails(request, language),
+        footnote: receiptMail.footnote,
+      }),
+    });
+  }
   await database.deleteFrom('withdrawalRequests').where('id', '=', requestId).execute();
 }
