@@ -4,6 +4,7 @@ import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { deleteUserReviews } from '../../src/features/reviews/deleteUserReviews';
 import { saveReview } from '../../src/features/reviews/saveReview';
 import { setReviewHidden } from '../../src/features/reviews/setReviewHidden';
+import { createConfirmedBooking, fetchBooking } from '../support/bookings';
 import { createTestRoom, createTestUser } from '../support/factories';
 import {
   createTestReview,
@@ -32,7 +33,7 @@ const putReview = (author, bookingId, body) =>
 describe('PUT /bookings/:id/review', () => {
   it('creates one review for a booking, and an edit replaces its content', async () => {
     const booking = await insertCompletedBooking(server, room, user);
-    expect((await user.api.get(`/bookings/${booking.id}`)).body.review).toBeNull();
+    expect((await fetchBooking(user, booking)).review).toBeNull();
     const { body: review } = await putReview(user, booking.id, { stars: 5, text: ' Genial ' });
     expect(review).toMatchObject({
       userId: user.id,
@@ -46,7 +47,7 @@ describe('PUT /bookings/:id/review', () => {
 
     const { body: editedReview } = await putReview(user, booking.id, { stars: 1 });
     expect(editedReview).toEqual({ ...review, stars: 1, text: '' });
-    expect((await user.api.get(`/bookings/${booking.id}`)).body.review).toEqual(editedReview);
+    expect((await fetchBooking(user, booking)).review).toEqual(editedReview);
     expect(await getRoomRating(server, room)).toEqual({ ratingAvg: 2.5, ratingCount: 2 });
   });
 
@@ -93,6 +94,19 @@ describe('PUT /bookings/:id/review', () => {
     expect((await putReview(user, booking.id, { stars: 5 })).status).toBe(404);
     expect((await putReview(user, randomUUID(), { stars: 5 })).status).toBe(404);
     expect((await putReview(server, booking.id, { stars: 5 })).status).toBe(401);
+  });
+
+  it("refuses a group member, whose booking omits the booker's review", async () => {
+    const member = await createTestUser(server);
+    const { booking } = await createConfirmedBooking(server, { user, members: [member] });
+    await server.database
+      .updateTable('bookings')
+      .set({ status: 'completed' })
+      .where('id', '=', booking.id)
+      .execute();
+    expect((await putReview(user, booking.id, { stars: 5 })).status).toBe(200);
+    expect((await putReview(member, booking.id, { stars: 1 })).status).toBe(404);
+    expect((await fetchBooking(member, booking)).review).toBeNull();
   });
 
   it('refuses a write that was authenticated before the deletion request', async () => {

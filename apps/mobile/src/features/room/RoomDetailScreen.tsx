@@ -41,7 +41,7 @@ export function RoomDetailScreen({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const roomQuery = useRoomQuery(roomId);
-  const room = roomQuery.data;
+  const { data: room, error } = roomQuery;
   const availability = useSlotAvailability(roomId, room?.venue.timeZone, date);
   const reviewsQuery = useReviewsQuery(roomId);
   const hiddenAuthors = useHiddenAuthorsQuery().data?.items ?? [];
@@ -56,7 +56,14 @@ export function RoomDetailScreen({
     label: t('room.exploreRooms'),
     onPress: () => navigation.popTo('Tabs', { screen: 'Explore' }),
   };
-  if (!room) return <RoomPlaceholder query={roomQuery} exploreAction={exploreAction} />;
+
+  function refetchAll(): Promise<unknown> {
+    return Promise.all([roomQuery, availability, reviewsQuery].map(({ refetch }) => refetch()));
+  }
+
+  if (!room) {
+    return <RoomPlaceholder error={error} onRetry={refetchAll} exploreAction={exploreAction} />;
+  }
 
   const { timeZone } = room.venue;
   const heldSlotIds = bookingPages
@@ -70,7 +77,7 @@ export function RoomDetailScreen({
 
   const header = (
     <>
-      <PhotoPager urls={room.photos} />
+      <PhotoPager key={room.id} urls={room.photos} />
       <View style={styles.details}>
         <RoomOverview room={room} isPlayed={isPlayed(room.id)}>
           {publishedReview && <PublishedReview review={publishedReview} timeZone={timeZone} />}
@@ -101,7 +108,7 @@ export function RoomDetailScreen({
   return (
     <Screen isScrollable={false}>
       <View style={{ height: insets.top }} />
-      <OfflineBanner query={roomQuery} />
+      <OfflineBanner query={{ data: room, error, refetch: refetchAll }} />
       <View style={styles.content}>
         <RoomToolbar room={room} isFavourite={isFavourite(room.id)} isOpaque={isToolbarOpaque} />
         <PagedList
@@ -125,9 +132,7 @@ export function RoomDetailScreen({
             </Text>
           }
           isPadded={false}
-          onRefresh={() =>
-            Promise.all([roomQuery, availability, reviewsQuery].map(({ refetch }) => refetch()))
-          }
+          onRefresh={refetchAll}
           onScroll={(offsetY) => setIsToolbarOpaque(offsetY > OPAQUE_TOOLBAR_OFFSET)}
         />
       </View>

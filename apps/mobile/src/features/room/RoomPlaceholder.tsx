@@ -1,8 +1,7 @@
-import type { Room } from '@escape-room/contract';
 import DoorClosed from 'lucide-react-native/icons/door-closed';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ApiQueryResult } from '../../api/useApiQuery';
+import type { ApiError } from '../../api/ApiError';
 import { RoomSkeleton } from '../../components/RoomSkeleton';
 import type { ButtonAction } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -11,14 +10,18 @@ import { Screen } from '../../ui/Screen';
 import { SkeletonGroup } from '../../ui/Skeleton';
 
 interface RoomPlaceholderProps {
-  query: ApiQueryResult<Room>;
+  error: ApiError | null;
+  onRetry: () => unknown;
   exploreAction: ButtonAction;
 }
 
 /** The screen of a room that is loading, unknown, or could not be loaded. */
-export function RoomPlaceholder({ query, exploreAction }: RoomPlaceholderProps): ReactElement {
+export function RoomPlaceholder({
+  error,
+  onRetry,
+  exploreAction,
+}: RoomPlaceholderProps): ReactElement {
   const { t } = useTranslation();
-  const { error, refetch } = query;
 
   function renderContent(): ReactElement {
     // A malformed roomId in a link gives invalid_input.
@@ -32,7 +35,7 @@ export function RoomPlaceholder({ query, exploreAction }: RoomPlaceholderProps):
         />
       );
     }
-    if (error) return <ErrorState error={error} onRetry={refetch} />;
+    if (error) return <ErrorState error={error} onRetry={onRetry} />;
     return (
       <SkeletonGroup>
         <RoomSkeleton />

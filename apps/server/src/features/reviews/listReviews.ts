@@ -26,7 +26,7 @@ export async function listReviews(
     .innerJoin('users', 'users.id', 'reviews.userId')
     .select(['reviews.id', 'roomId', 'stars', 'text', 'reviews.createdAt', 'userId', 'users.name'])
     .where('roomId', '=', roomId)
-    .where(({ or }) => or({ isHidden: false, userId: callerId }))
+    .where((eb) => eb.or({ isHidden: false, userId: callerId }))
     .orderBy('reviews.createdAt', 'desc')
     .orderBy('reviews.id', 'desc')
     .limit(limit + 1);
@@ -38,8 +38,8 @@ export async function listReviews(
     );
   }
   if (sortKey) {
-    query = query.where(({ eb, refTuple, tuple }) =>
-      eb(refTuple('reviews.createdAt', 'reviews.id'), '<', tuple(...sortKey)),
+    query = query.where((eb) =>
+      eb(eb.refTuple('reviews.createdAt', 'reviews.id'), '<', eb.tuple(...sortKey)),
     );
   }
 
