@@ -110,5 +110,7 @@ progress::-moz-progress-bar {
 .actions > :first-child {
   position: sticky;
   bottom: max(16px, env(safe-area-inset-bottom));
-  box-shadow: 0 4px 0 12px var(--background);
+  box-shadow:
+    -8px 4px 0 12px var(--background),
+    8px 4px 0 12px var(--background);
 }

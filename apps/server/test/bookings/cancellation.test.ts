@@ -47,6 +47,7 @@ describe('POST /bookings/:id/cancel', () => {
       { kind: 'booking_cancelled', refId: body.id, details: { amountCents: 8000 } },
     ]);
     await server.jobRunner.drainQueue();
+    expect(server.smtpServer.listMailsTo(result.slot.room.venue.email)).toHaveLength(2);
     await createPendingBooking(server, { slot: result.slot });
   });
 

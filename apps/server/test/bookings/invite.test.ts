@@ -32,7 +32,7 @@ it('renders the summary, the terms and the preview in venue time, in both langua
   expect(getOpenGraphValue(html, 'description')).toMatch(/16 Jan, 22:30.*33\.33.*12 Jan, 12:00/);
   expect(getOpenGraphValue(html, 'url')).toBe(group.inviteUrl);
   expect(getOpenGraphValue(html, 'image')).toBe(`${server.url}/room-photos/abc/thumbnail.jpg`);
-  expect(html).toMatch(/can cancel until Friday,? 15 January, 22:30/);
+  expect(html).toMatch(/confirmed booking until Friday,? 15 January, 22:30/);
   expect(html).toContain('Refunds go to your balance');
   expect(html).toContain(`href="https://app.example/join/${group.inviteToken}">Pay my share`);
   expect(html).toContain(`href="escaperoom://join/${group.inviteToken}"`);

@@ -78,6 +78,7 @@ describe('results', () => {
     );
     await jobRunner.drainQueue();
     expect(await listInboxItems(server, user)).toMatchObject([{ kind: 'confirmation' }]);
+    expect(server.smtpServer.listMailsTo(user.email)).toHaveLength(1);
     expect(await getBalanceCents(server, user)).toBe(0);
   });
 

@@ -16,9 +16,9 @@ const en = {
   findRoom: 'Find a room',
   openApp: 'Open in the app',
   formatDeadlineTerms: (deadline: string) =>
-    `The booking is confirmed once every share is paid. If any is unpaid on ${deadline}, the time is released and your share is refunded.`,
+    `Every share must be paid by ${deadline}. Otherwise the time is released and your share is refunded.`,
   formatCancellationTerms: (deadline: string) =>
-    `Once it’s confirmed, the organiser can cancel until ${deadline}.`,
+    `The organiser can cancel the confirmed booking until ${deadline}.`,
   noCancellationTerms: 'Once it’s confirmed, this booking can’t be cancelled.',
   refundTerms: 'Refunds go to your balance in the app, not to your card.',
   notices: {
@@ -61,9 +61,9 @@ const es: Translations<typeof en> = {
   findRoom: 'Buscar una sala',
   openApp: 'Abrir en la app',
   formatDeadlineTerms: (deadline) =>
-    `La reserva se confirma cuando se pagan todas las partes. Si el ${deadline} falta alguna, el horario se libera y te devolvemos tu parte.`,
+    `Hay tiempo de pagar hasta el ${deadline}. Si falta alguna parte, el horario se libera y te devolvemos la tuya.`,
   formatCancellationTerms: (deadline) =>
-    `Una vez confirmada, quien organiza puede cancelarla hasta el ${deadline}.`,
+    `Quien organiza puede cancelar la reserva confirmada hasta el ${deadline}.`,
   noCancellationTerms: 'Una vez confirmada, esta reserva no se puede cancelar.',
   refundTerms: 'Las devoluciones van a tu saldo en la app, no a tu tarjeta.',
   notices: {

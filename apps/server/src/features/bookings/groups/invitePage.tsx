@@ -73,7 +73,7 @@ export function registerInvitePage(
       <>
         <a className="button" href={`${config.browserAppUrl}/join/${inviteToken}`}>
           {state === 'open'
-            ? `${text.payShare} · ${formatMoney(group.shareAmountCents, language)}`
+            ? `${text.payShare} (${formatMoney(group.shareAmountCents, language)})`
             : text.viewGroup}
         </a>
         <a className="button secondary" href={`escaperoom://join/${inviteToken}`}>
