@@ -35,10 +35,12 @@ ALTER TABLE bookings ADD CONSTRAINT bookings_active_overlap_excl
   WHERE (status IN ('pending_payment', 'confirmed', 'checked_in', 'completed'));
 CREATE INDEX ON bookings (room_id, starts_at);
 CREATE INDEX ON bookings (user_id, starts_at, id);
-CREATE INDEX ON bookings (user_id) WHERE status = 'pending_payment';
-CREATE INDEX ON bookings (hold_until) WHERE status = 'pending_payment';
 CREATE INDEX ON bookings (starts_at) WHERE status = 'confirmed';
-CREATE INDEX ON bookings (ends_at) WHERE status = 'checked_in';
+-- An index on a transient status can be empty when it is analyzed, and the planner would then scan
+-- all of it for any query on that status. IS NOT NULL limits it to queries that compare its column.
+CREATE INDEX ON bookings (user_id) WHERE status = 'pending_payment' AND user_id IS NOT NULL;
+CREATE INDEX ON bookings (hold_until) WHERE status = 'pending_payment' AND hold_until IS NOT NULL;
+CREATE INDEX ON bookings (ends_at) WHERE status = 'checked_in' AND ends_at IS NOT NULL;
 
 CREATE TABLE booking_groups (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -49,7 +51,8 @@ CREATE TABLE booking_groups (
   warning_due_at timestamptz,
   next_reminder_at timestamptz
 );
-CREATE INDEX ON booking_groups (warning_due_at) WHERE status = 'open';
+CREATE INDEX ON booking_groups (warning_due_at)
+  WHERE status = 'open' AND warning_due_at IS NOT NULL;
 
 -- Includes the organiser.
 CREATE TABLE group_members (
@@ -85,7 +88,7 @@ CREATE TABLE share_claims (
 CREATE UNIQUE INDEX ON share_claims (share_id) WHERE status IN ('active', 'paid');
 CREATE UNIQUE INDEX ON share_claims (booking_id, user_id) WHERE status IN ('active', 'paid');
 CREATE INDEX ON share_claims (booking_id);
-CREATE INDEX ON share_claims (expires_at) WHERE status = 'active';
+CREATE INDEX ON share_claims (expires_at) WHERE status = 'active' AND expires_at IS NOT NULL;
 
 CREATE TABLE payments (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -13,21 +13,21 @@ export interface IdempotentRequest {
   requestHash: string;
 }
 
-const insertKey = definePreparedQuery<
-  [userId: string, key: string, requestHash: string, currentTime: Date],
-  { key: string }
->(
-  'insert_idempotency_key',
-  `INSERT INTO idempotency_keys (user_id, key, request_hash, created_at) VALUES ($1, $2, $3, $4)
-   ON CONFLICT DO NOTHING RETURNING key`,
-);
-
-const updateResponse = definePreparedQuery<
-  [userId: string, key: string, responseJson: string],
+const insertResponse = definePreparedQuery<
+  [userId: string, key: string, requestHash: string, responseJson: string, currentTime: Date],
   never
 >(
-  'update_idempotent_response',
-  'UPDATE idempotency_keys SET response = $3 WHERE user_id = $1 AND key = $2',
+  'insert_idempotent_response',
+  `INSERT INTO idempotency_keys (user_id, key, request_hash, response, created_at)
+   VALUES ($1, $2, $3, $4, $5)`,
+);
+
+const selectStoredResponse = definePreparedQuery<
+  [userId: string, key: string],
+  { requestHash: string; response: unknown }
+>(
+  'select_idempotent_response',
+  'SELECT request_hash, response FROM idempotency_keys WHERE user_id = $1 AND key = $2',
 );
 
 export function parseIdempotentRequest(
@@ -44,14 +44,6 @@ export function parseIdempotentRequest(
   };
 }
 
-const selectStoredResponse = definePreparedQuery<
-  [userId: string, key: string],
-  { requestHash: string; response: unknown }
->(
-  'select_idempotent_response',
-  'SELECT request_hash, response FROM idempotency_keys WHERE user_id = $1 AND key = $2',
-);
-
 export async function hasStoredResponse(
   database: Database,
   { userId, key }: IdempotentRequest,
@@ -59,41 +51,37 @@ export async function hasStoredResponse(
   return (await selectStoredResponse(database, userId, key)).length > 0;
 }
 
-async function getStoredResponse(
-  database: Database,
+/**
+ * Commits operation together with its key and JSON result, so a crash leaves both or neither. With
+ * a repeated key, concurrent or later, either operation or the key's insert fails; that attempt is
+ * rolled back and the stored result is returned. operation has no effect outside the transaction.
+ */
+export async function runIdempotentTransaction<Result>(
+  { database, clock }: Dependencies<'database' | 'clock'>,
   { userId, key, requestHash }: IdempotentRequest,
-): Promise<unknown> {
-  const [row] = await selectStoredResponse(database, userId, key);
-  if (row?.requestHash !== requestHash) {
+  operation: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  try {
+    return await database.transaction().execute(async (transaction) => {
+      const result = await operation(transaction);
+      const responseJson = JSON.stringify(result);
+      await insertResponse(
+        transaction,
+        userId,
+        key,
+        requestHash,
+        responseJson,
+        clock.getCurrentTime(),
+      );
+      return result;
+    });
+  } catch (error) {
+    const [row] = await selectStoredResponse(database, userId, key);
+    if (!row) throw error;
+    if (row.requestHash === requestHash) return row.response as Result;
     throw new ApiError(
       'idempotency_key_reused',
       `Idempotency-Key ${key} was used for a different request`,
     );
   }
-  return row.response;
-}
-
-/**
- * Commits operation together with its key and JSON result, so a crash leaves both or neither. A
- * repeated key, concurrent or later, returns the stored result. A thrown error stores nothing.
- */
-export function runIdempotentTransaction<Result>(
-  { database, clock }: Dependencies<'database' | 'clock'>,
-  request: IdempotentRequest,
-  operation: (transaction: Transaction) => Promise<Result>,
-): Promise<Result> {
-  const { userId, key, requestHash } = request;
-  return database.transaction().execute(async (transaction) => {
-    const insertedRows = await insertKey(
-      transaction,
-      userId,
-      key,
-      requestHash,
-      clock.getCurrentTime(),
-    );
-    if (insertedRows.length === 0) return (await getStoredResponse(transaction, request)) as Result;
-    const result = await operation(transaction);
-    await updateResponse(transaction, userId, key, JSON.stringify(result));
-    return result;
-  });
 }

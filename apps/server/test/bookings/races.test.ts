@@ -1,5 +1,5 @@
 import { setTimeout } from 'node:timers/promises';
-import { DAY_MS } from '@escape-room/contract';
+import { addMilliseconds, DAY_MS, MINUTE_MS } from '@escape-room/contract';
 import { afterAll, afterEach, expect, it } from 'vitest';
 import { createApiClient } from '../support/apiClient';
 import {
@@ -73,6 +73,27 @@ it('gives one slot to exactly one of 100 users', async () => {
   const users = await createUsersOnBothServers(100);
   const responses = await Promise.all(users.map((user) => requestBooking(user, slot)));
   expect(listOutcomes(responses)).toEqual(['accepted', ...Array(99).fill('slot_unavailable')]);
+});
+
+it('gives overlapping slots of one room to exactly one of 20 users', async () => {
+  const { room, startsAt } = await createTestSlot(firstServer);
+  const users = await createUsersOnBothServers(20);
+  const slots = await Promise.all(
+    users.map((_, index) =>
+      createTestSlot(firstServer, {
+        room,
+        startsAt: addMilliseconds(startsAt, (index + 1) * MINUTE_MS),
+      }),
+    ),
+  );
+  const responses = await Promise.all(
+    users.map((user, index) => requestBooking(user, slots[index])),
+  );
+  expect(listOutcomes(responses)).toEqual(['accepted', ...Array(19).fill('slot_unavailable')]);
+  // Without the room lock, the exclusion constraint would refuse some, with another message.
+  expect(responses.filter(({ body }) => body.error?.message.endsWith('is not open'))).toHaveLength(
+    19,
+  );
 });
 
 it('gives the last share to exactly one of 30 users', async () => {

@@ -7,6 +7,7 @@ import { createJobRunner } from '../../src/jobs/createJobRunner';
 import { createJobHandler, defineJob, enqueueJob } from '../../src/jobs/job';
 import { renderMail } from '../../src/mail/renderMail';
 import { startServerProcess } from '../support/childProcesses';
+import { createTestVenue } from '../support/factories';
 import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
@@ -33,15 +34,22 @@ it('serves page assets without a session', async () => {
 describe('runIdempotentTransaction', () => {
   const createRequest = () => ({ userId: randomUUID(), key: randomUUID(), requestHash: 'a' });
 
-  it('runs the operation once for concurrent requests with one key', async () => {
+  it('commits the operation once for concurrent requests with one key', async () => {
     const request = createRequest();
-    let runCount = 0;
     const results = await Promise.all(
       [1, 2, 3].map(() =>
-        runIdempotentTransaction(server, request, async () => ({ runCount: ++runCount })),
+        runIdempotentTransaction(server, request, (database) =>
+          createTestVenue({ database }, { name: request.key }),
+        ),
       ),
     );
-    expect(results).toEqual(Array(3).fill({ runCount: 1 }));
+    const venues = await server.database
+      .selectFrom('venues')
+      .selectAll()
+      .where('name', '=', request.key)
+      .execute();
+    expect(venues).toHaveLength(1);
+    expect(results).toEqual(Array(3).fill(venues[0]));
   });
 
   it('rejects a key that was used for a different request', async () => {

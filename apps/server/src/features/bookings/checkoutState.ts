@@ -75,3 +75,11 @@ export async function getCheckoutState(
   if (!state) throw createNotFoundError('slotId', slotId);
   return state;
 }
+
+/** Returns the existing bookings that the request expires or resumes. */
+export function listAffectedBookingIds({
+  overdueBookingIds,
+  heldBookingId,
+}: CheckoutState): string[] {
+  return overdueBookingIds.concat(heldBookingId ?? []);
+}

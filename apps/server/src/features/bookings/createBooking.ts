@@ -4,30 +4,16 @@ import {
   type BookingRequest,
   type Group,
   type Payment,
-  type PaymentSplit,
 } from '@escape-room/contract';
-import type { Transaction } from '../../database/connection';
-import { definePreparedQuery } from '../../database/preparedQuery';
 import type { Dependencies } from '../../dependencies';
 import { hasStoredResponse, type IdempotentRequest } from '../../http/idempotency';
 import { consumeRateLimit, refundRateLimit, type RateLimit } from '../../http/rateLimiter';
-import { postBalanceEntry } from '../ledger/postBalanceEntry';
 import { checkBookingRequest } from './checkBookingRequest';
-import { getCheckoutState, type CheckoutState } from './checkoutState';
-import { confirmBooking } from './confirmBooking';
-import { expireLockedBooking } from './expireHolds';
-import { createGroup } from './groups/createGroup';
+import { getCheckoutState, listAffectedBookingIds } from './checkoutState';
 import { readGroup } from './groups/queries';
-import { startSharePayment } from './groups/startSharePayment';
-import { insertBooking } from './insertBooking';
-import { lockBookings, type LockedBooking } from './lockBookings';
-import {
-  insertPaymentAttempt,
-  runCheckoutTransaction,
-  type PaymentAttempt,
-} from './payments/checkout';
+import { ConcurrentHoldError, holdSlot } from './holdSlot';
+import { runCheckoutTransaction } from './payments/checkout';
 import type { PaymentDependencies } from './payments/PaymentDependencies';
-import { startNextAttempt } from './payments/retryPayment';
 import { synchronizeBookingPayments } from './payments/synchronizePayment';
 import { readBooking, type ReadParameters } from './queries';
 
@@ -37,84 +23,7 @@ interface BookingResponse {
   group: Group | null;
 }
 
-interface StartedBooking {
-  booking: LockedBooking;
-  attempt: PaymentAttempt | null;
-}
-
 const NEW_GROUP_RATE_LIMIT: RateLimit = { name: 'new_groups', maxCount: 20, windowMs: DAY_MS };
-
-/** The same account took the slot after the read-only check, so that booking is not locked. */
-class ConcurrentHoldError extends Error {}
-
-const lockRoom = definePreparedQuery<[roomId: string], never>(
-  'lock_booked_room',
-  'SELECT FROM rooms WHERE id = $1 FOR NO KEY UPDATE',
-);
-
-function listAffectedBookingIds({ overdueBookingIds, heldBookingId }: CheckoutState): string[] {
-  return overdueBookingIds.concat(heldBookingId ?? []);
-}
-
-async function startFullPayment(
-  transaction: Transaction,
-  booking: LockedBooking,
-  { balanceUsedCents, chargeCents }: PaymentSplit,
-  currentTime: Date,
-): Promise<PaymentAttempt | null> {
-  const { id, userId } = booking;
-  if (balanceUsedCents > 0) {
-    await postBalanceEntry(
-      transaction,
-      {
-        userId,
-        amountCents: -balanceUsedCents,
-        sourceType: 'booking',
-        sourceId: id,
-        bookingId: id,
-      },
-      currentTime,
-    );
-  }
-  if (chargeCents > 0)
-    return insertPaymentAttempt(transaction, booking, null, chargeCents, currentTime);
-  await confirmBooking(transaction, booking, currentTime);
-  return null;
-}
-
-async function holdSlot(
-  transaction: Transaction,
-  userId: string,
-  request: BookingRequest,
-  unlockedState: CheckoutState,
-  minimumChargeCents: number,
-  currentTime: Date,
-): Promise<StartedBooking> {
-  await lockRoom(transaction, unlockedState.roomId);
-  const lockedBookings = await lockBookings(transaction, listAffectedBookingIds(unlockedState), [
-    userId,
-  ]);
-  for (const booking of lockedBookings)
-    await expireLockedBooking(transaction, booking, currentTime);
-
-  const payer = { userId, applyBalance: request.applyBalance, minimumChargeCents };
-  const heldBooking = lockedBookings.find(({ id }) => id === unlockedState.heldBookingId);
-  if (heldBooking?.status === 'confirmed') return { booking: heldBooking, attempt: null };
-  if (heldBooking?.status === 'pending_payment') {
-    const attempt = await startNextAttempt(transaction, heldBooking, payer, currentTime);
-    return { booking: heldBooking, attempt };
-  }
-
-  const state = await getCheckoutState(transaction, request.slotId, userId, currentTime);
-  if (state.heldBookingId) throw new ConcurrentHoldError();
-  const split = checkBookingRequest(request, state, minimumChargeCents, currentTime);
-  const booking = await insertBooking(transaction, userId, request, state, currentTime);
-  if (!request.shareCount) {
-    return { booking, attempt: await startFullPayment(transaction, booking, split, currentTime) };
-  }
-  booking.groupId = await createGroup(transaction, booking, request.shareCount, currentTime);
-  return { booking, attempt: await startSharePayment(transaction, booking, payer, currentTime) };
-}
 
 /** Holds the slot and starts its payment, or resumes the caller's own hold on it. */
 export async function createBooking(

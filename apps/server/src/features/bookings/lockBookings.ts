@@ -43,8 +43,7 @@ export async function lockBookings(
   bookingIds: string[],
   additionalUserIds: string[],
 ): Promise<LockedBooking[]> {
-  const bookings =
-    bookingIds.length > 0 ? await selectBookingsForUpdate(transaction, bookingIds) : [];
+  const bookings = await selectBookingsForUpdate(transaction, bookingIds);
   // A separate statement, so that its snapshot includes claims committed during the lock wait.
   const claimants = bookings.some(({ groupId }) => groupId)
     ? await selectClaimants(transaction, bookingIds)

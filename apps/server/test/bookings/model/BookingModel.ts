@@ -23,10 +23,10 @@ export class BookingModel {
     const heldBooking = listOwnHolds().find(
       (booking) => booking.slot === slot && booking.holdUntil > this.currentTime,
     );
-    const affectedBookings = this.bookings.filter(
-      (booking) =>
-        booking === heldBooking ||
-        (this.isOverdue(booking) && (booking.booker === user || isOverlapping(booking))),
+    const affectedBookings = this.listBookings('pending_payment').filter((booking) =>
+      booking.booker === user
+        ? booking === heldBooking || this.isOverdue(booking)
+        : isOverlapping(booking) && booking.holdUntil <= this.currentTime,
     );
     for (const booking of affectedBookings) this.recordCharges(booking);
     const expireAffectedBookings = () =>

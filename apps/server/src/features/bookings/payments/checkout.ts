@@ -106,19 +106,21 @@ export async function runCheckoutTransaction<Result extends { attempt: PaymentAt
   request: IdempotentRequest,
   operation: (transaction: Transaction) => Promise<Result>,
 ): Promise<Omit<Result, 'attempt'> & { payment: Payment | null }> {
-  let isReplay = true;
-  const { attempt, ...result } = await runIdempotentTransaction(
+  let insertedAttempt: PaymentAttempt | null = null;
+  const { attempt, ...response } = await runIdempotentTransaction(
     dependencies,
     request,
-    (transaction) => {
-      isReplay = false;
-      return operation(transaction);
+    async (transaction) => {
+      const result = await operation(transaction);
+      insertedAttempt = result.attempt;
+      return result;
     },
   );
-  if (!attempt) return { ...result, payment: null };
+  if (!attempt) return { ...response, payment: null };
+  const isReplay = attempt !== insertedAttempt;
   const [savedCheckout] = isReplay
     ? await selectCheckout(dependencies.database, attempt.payment.id)
     : [];
   const checkout = savedCheckout ?? (await createCheckout(dependencies, attempt));
-  return { ...result, payment: { ...attempt.payment, ...checkout } };
+  return { ...response, payment: { ...attempt.payment, ...checkout } };
 }
