@@ -107,7 +107,11 @@ describe('export-bookings', () => {
       slot: await createTestSlot(server, { startsAt: pending.slot.startsAt }),
     });
 
-    const { stdout } = await runExport(room.venue.venueKey, '2027-01-15', '2027-01-16');
+    const { stdout } = await runExport(
+      room.venue.venueKey.toUpperCase(),
+      '2027-01-15',
+      '2027-01-16',
+    );
     expect(stdout).toMatch(
       /^\uFEFFcode,room,start,booker,players,status,total,refunded,payable,provider_refunded\r\n/,
     );

@@ -14,6 +14,7 @@ import {
   createConfirmedBooking,
   createPendingBooking,
   createUserWithBalance,
+  creditTestBalance,
   expectApiError,
   expectIntegrity,
   fetchBooking,
@@ -108,6 +109,7 @@ describe('POST /bookings', () => {
     const user = await createUserWithBalance(server, 3000);
     const first = await createPendingBooking(server, { user, applyBalance: true });
     clock.advanceTime(MINUTE_MS);
+    await creditTestBalance(server, user, 500);
     const second = await createPendingBooking(server, {
       user,
       slot: first.slot,
@@ -115,6 +117,7 @@ describe('POST /bookings', () => {
     });
     expect(second.booking).toEqual({ ...first.booking, latestPaymentId: second.payment.id });
     expect(second.payment.amountCents).toBe(5000);
+    expect(await getBalanceCents(server, user)).toBe(500);
   });
 
   it("creates one booking for an account's concurrent requests with different keys", async () => {

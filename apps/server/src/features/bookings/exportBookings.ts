@@ -3,6 +3,7 @@ import Papa from 'papaparse';
 import type { Database } from '../../database/connection';
 import { definePreparedQuery } from '../../database/preparedQuery';
 import { CommandError } from '../../runCommand';
+import { normalizeCatalogKey } from '../catalog/normalizeCatalogKey';
 import { buildUserNameSql, ROOM_AND_VENUE_JOINS_SQL } from './queries';
 import { isBookingClosed } from './transitions';
 
@@ -100,8 +101,8 @@ export async function exportBookings(
   const venue = await database
     .selectFrom('venues')
     .select('id')
-    .where('venueKey', '=', venueKey)
-    .executeTakeFirstOrThrow(() => new CommandError(`No venue has venue_key "${venueKey}".`));
+    .where('venueKey', '=', normalizeCatalogKey(venueKey))
+    .executeTakeFirstOrThrow(() => new CommandError(`No venue has the venue_key "${venueKey}".`));
   const rows = await selectExportRows(database, venue.id, from, to);
   const csv = Papa.unparse(
     [HEADER, ...rows.map((row) => convertExportRow(row, decimalComma ? ',' : '.'))],
