@@ -23,7 +23,7 @@ test('validates, publishes and edits a review, until 30 days have passed', async
   await publishButton.click();
   await expect(page.getByRole('alert')).toHaveText([
     'Pick from 1 to 5 stars.',
-    'Use up to 1000 characters.',
+    '1001/1000. Shorten it to publish.',
   ]);
   await expectNoSeriousAxeViolations(page);
 

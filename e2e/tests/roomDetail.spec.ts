@@ -5,7 +5,7 @@ import {
   createTestSlot,
   createTestUser,
 } from '../../apps/server/test/support/factories';
-import { expectNoSeriousAxeViolations, signIn } from '../support/app';
+import { blockApi, expectNoSeriousAxeViolations, signIn } from '../support/app';
 import { expect, test } from '../support/fixtures';
 
 test("shows the room's details and opens the map at the venue's coordinates", async ({
@@ -89,6 +89,19 @@ test("requests the slots and reviews without waiting for the room's reply", asyn
       ),
     );
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+});
+
+test('loads the room, its slots and its reviews with one retry', async ({ page, server }) => {
+  const slot = await createTestSlot(server, { startsAt: '2027-01-13T21:00Z' });
+  await signIn(page, await createTestUser(server));
+  const restoreApi = await blockApi(page, server);
+  await page.goto(`/rooms/${slot.roomId}`);
+  await expect(page.getByRole('heading', { name: "We can't reach the server" })).toBeVisible();
+
+  await restoreApi();
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await expect(page.getByRole('button', { name: '18:00', exact: true })).toBeVisible();
+  await expect(page.getByText('No reviews yet.')).toBeVisible();
 });
 
 test('pages through the photos', async ({ page, server }) => {

@@ -49,7 +49,7 @@ export function FilterBar({
   }
 
   return (
-    <View style={styles.filterBar}>
+    <View>
       <View style={styles.row}>
         <View style={styles.dateFilter}>
           <Chip
@@ -99,7 +99,6 @@ export function FilterBar({
 }
 
 const styles = StyleSheet.create({
-  filterBar: { paddingBottom: spacing.md },
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   dateFilter: { flexGrow: 1, minWidth: '44%' },
   types: { marginHorizontal: -SCREEN_GUTTER },

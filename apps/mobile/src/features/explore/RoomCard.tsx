@@ -108,7 +108,7 @@ export function RoomCard({ room, players, isFavourite }: RoomCardProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md, paddingBottom: spacing.xxl },
+  card: { gap: spacing.sm, paddingVertical: spacing.lg },
   heading: {
     flexDirection: 'row',
     alignItems: 'flex-start',
@@ -118,5 +118,5 @@ const styles = StyleSheet.create({
   name: { flex: 1 },
   details: { marginBottom: spacing.xs },
   favouriteButton: { position: 'absolute', top: spacing.xs, right: spacing.xs },
-  noTimes: { marginTop: -spacing.md },
+  noTimes: { marginTop: -spacing.sm },
 });

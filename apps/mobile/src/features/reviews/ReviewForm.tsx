@@ -10,7 +10,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, type ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { useSaveReviewMutation } from '../../api/reviews';
 import { GameSummary } from '../../components/booking/GameSummary';
 import { useLanguage } from '../../i18n/useLanguage';
@@ -22,7 +22,6 @@ import { ErrorBanner } from '../../ui/ErrorBanner';
 import { FormTextField } from '../../ui/FormTextField';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
-import { spacing } from '../../ui/theme';
 import { StarInput } from './StarInput';
 
 export function ReviewForm({ booking }: { booking: Booking }): ReactElement {
@@ -33,10 +32,12 @@ export function ReviewForm({ booking }: { booking: Booking }): ReactElement {
   const { mutate, isPending, isSuccess, error } = useSaveReviewMutation();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(reviewInputSchema),
+    mode: 'onChange',
     values: { stars: review?.stars ?? 0, text: review?.text ?? '' },
     resetOptions: { keepDirtyValues: true },
   });
   const codePointCount = Array.from(useWatch({ control, name: 'text' })?.trim() ?? '').length;
+  const counterText = `${codePointCount}/${MAX_REVIEW_LENGTH}`;
   const submitForm = handleSubmit(
     (body) => mutate({ params: { id: bookingId }, body }),
     // The keyboard can cover the stars and their error.
@@ -74,27 +75,17 @@ export function ReviewForm({ booking }: { booking: Booking }): ReactElement {
           />
         )}
       />
-      <View>
-        <FormTextField
-          control={control}
-          name="text"
-          label={t('reviews.form.text')}
-          placeholder={t('reviews.form.placeholder')}
-          invalidMessage={t('reviews.form.textTooLong', { max: MAX_REVIEW_LENGTH })}
-          autoCapitalize="sentences"
-          autoComplete="off"
-          multiline
-        />
-        <Text
-          variant="small"
-          align="right"
-          isTabular
-          color={codePointCount > MAX_REVIEW_LENGTH ? 'danger' : 'textMuted'}
-          style={styles.counter}
-        >
-          {codePointCount}/{MAX_REVIEW_LENGTH}
-        </Text>
-      </View>
+      <FormTextField
+        control={control}
+        name="text"
+        label={t('reviews.form.text')}
+        placeholder={t('reviews.form.placeholder')}
+        hint={counterText}
+        invalidMessage={t('reviews.form.textTooLong', { counterText })}
+        autoCapitalize="sentences"
+        autoComplete="off"
+        multiline
+      />
       <Text variant="small" color="textMuted">
         {review
           ? t('reviews.form.editNotice', {
@@ -106,5 +97,3 @@ export function ReviewForm({ booking }: { booking: Booking }): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ counter: { marginTop: spacing.xs } });
