@@ -89,7 +89,14 @@ export function Tabs(): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  label: { fontFamily: 'System', fontWeight: '600', lineHeight: typography.caption.lineHeight },
+  label: {
+    // The longest label needs the tab's own padding on a 320 dp screen.
+    maxWidth: '130%',
+    marginHorizontal: -spacing.sm,
+    fontFamily: 'System',
+    fontWeight: '600',
+    lineHeight: typography.caption.lineHeight,
+  },
   badge: {
     zIndex: 1,
     color: colors.onAccent,

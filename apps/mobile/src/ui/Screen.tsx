@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import { useContext, type ReactElement, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BackButton } from './BackButton';
@@ -22,6 +22,7 @@ interface ScreenProps {
   /** Whether scrollable content has the gutter and a gap between its children. */
   isPadded?: boolean;
   onRefresh?: () => Promise<unknown>;
+  scrollViewRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
@@ -34,6 +35,7 @@ export function Screen({
   isScrollable = true,
   isPadded = true,
   onRefresh,
+  scrollViewRef,
   children,
 }: ScreenProps): ReactElement {
   const styles = useStyles();
@@ -69,6 +71,7 @@ export function Screen({
         {banner}
         {isScrollable ? (
           <ScrollView
+            ref={scrollViewRef}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}

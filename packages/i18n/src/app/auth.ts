@@ -37,8 +37,7 @@ const en = {
     explanation: "Enter your account's email and we'll send you a link to choose a new password.",
     send: 'Send link',
     sentTitle: 'Check your email',
-    sentMessage:
-      'If {{email}} has an account, a link is on its way. It works once, for 30 minutes. Check your spam folder too.',
+    sentMessage: 'If {{email}} has an account, a link is on its way. Check your spam folder too.',
     notReceived: "It didn't arrive",
     backToSignIn: 'Back to sign in',
   },
@@ -84,8 +83,7 @@ const es: Translations<typeof en> = {
       'Ingresá el email de tu cuenta y te mandamos un link para elegir una contraseña nueva.',
     send: 'Enviar link',
     sentTitle: 'Revisá tu email',
-    sentMessage:
-      'Si {{email}} tiene una cuenta, te va a llegar un link. Sirve una sola vez y dura 30 minutos. Fijate también en spam.',
+    sentMessage: 'Si {{email}} tiene una cuenta, te va a llegar un link. Fijate también en spam.',
     notReceived: 'No me llegó',
     backToSignIn: 'Volver a ingresar',
   },

@@ -6,9 +6,10 @@ import {
   signUpSchema,
 } from '@escape-room/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { useApiMutation } from '../../api/useApiMutation';
 import type { AuthScreenProps } from '../../navigation/routes';
 import { useSession } from '../../session/sessionContext';
@@ -29,7 +30,7 @@ export function SignUpScreen({ navigation }: AuthScreenProps<'SignUp'>): ReactEl
   const { inviteToken, typedEmail } = useAuthFlow();
   const emailFieldProps = useEmailFieldProps();
   const contactChannel = useInitialContactChannel();
-  const { control, handleSubmit, setFocus, setError } = useForm({
+  const { control, handleSubmit, setFocus, setError, formState } = useForm({
     resolver: zodResolver(signUpSchema),
     defaultValues: {
       name: '',
@@ -49,6 +50,15 @@ export function SignUpScreen({ navigation }: AuthScreenProps<'SignUp'>): ReactEl
   });
   const submitForm = handleSubmit((body) => signUp.mutate({ body }));
 
+  // An invalid text field scrolls into view by taking the focus, which the checkbox cannot do.
+  const scrollViewRef = useRef<ScrollView>(null);
+  const { errors, submitCount } = formState;
+  const isOnlyTermsInvalid = Object.keys(errors).join() === 'acceptedTerms';
+  const revealTermsError = useEffectEvent(() => {
+    if (isOnlyTermsInvalid) scrollViewRef.current?.scrollToEnd();
+  });
+  useEffect(() => revealTermsError(), [submitCount]);
+
   const signInButton = (
     <Button variant="text" label={t('auth.signIn')} onPress={() => navigation.popTo('SignIn')} />
   );
@@ -60,7 +70,12 @@ export function SignUpScreen({ navigation }: AuthScreenProps<'SignUp'>): ReactEl
   );
 
   return (
-    <Screen title={t('auth.signUpTitle')} headerAction={signInButton} footer={footer}>
+    <Screen
+      title={t('auth.signUpTitle')}
+      headerAction={signInButton}
+      footer={footer}
+      scrollViewRef={scrollViewRef}
+    >
       {inviteToken !== null && <InviteNotice token={inviteToken} />}
       <GoogleSignIn />
       <FormTextField

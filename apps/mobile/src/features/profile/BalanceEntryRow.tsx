@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.md },
   staticRow: { paddingRight: iconSize.sm + spacing.sm },
   text: { flex: 1 },
-  amount: { alignSelf: 'flex-start', maxWidth: '50%' },
+  amount: { alignSelf: 'flex-start', maxWidth: '65%' },
 });
