@@ -60,7 +60,13 @@ export function MainStack(): ReactElement {
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />
       <Stack.Screen name="BalanceHistory" component={BalanceHistoryScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-      <Stack.Group screenLayout={({ children }) => <GameMasterGuard>{children}</GameMasterGuard>}>
+      <Stack.Group
+        screenLayout={({ children }) => (
+          <ScreenBoundary>
+            <GameMasterGuard>{children}</GameMasterGuard>
+          </ScreenBoundary>
+        )}
+      >
         <Stack.Screen name="GameMasterPanel" component={GameMasterPanelScreen} />
         <Stack.Screen name="Scanner" component={ScannerScreen} />
       </Stack.Group>
