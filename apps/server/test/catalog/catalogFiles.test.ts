@@ -119,11 +119,16 @@ describe('a file', () => {
       () => SCHEDULES_HEADER + 'a,fri,\n'.repeat(MAX_CATALOG_ROW_COUNT + 1),
     ],
     [/limit of 5,000,000 cells/, 'csv', () => ','.repeat(5_000_001)],
+    [
+      /limit of 200,000 rows/,
+      'xlsx',
+      () => createWorkbook(Array(MAX_CATALOG_ROW_COUNT + 200).fill([1])),
+    ],
     [/undamaged .xlsx workbook/, 'xlsx', () => SCHEDULES_HEADER],
     [
-      /limit of 100 MiB when uncompressed/,
+      /limit of 60 MiB when uncompressed/,
       'xlsx',
-      () => createWorkbook(' '.repeat(5 * MAX_CATALOG_FILE_BYTES)),
+      () => createWorkbook(' '.repeat(3 * MAX_CATALOG_FILE_BYTES)),
     ],
     [
       /limit of 5,000,000 cells/,

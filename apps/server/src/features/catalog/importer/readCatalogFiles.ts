@@ -38,7 +38,7 @@ const MAX_ROOM_CAPACITY = 100;
 
 export type RoomValues = Omit<RoomRecord, 'photoHashes'> & { photoPaths: string[] };
 
-export interface ScheduleValues {
+interface ScheduleValues {
   roomKey: string;
   day: ScheduleDay;
   startTimes: string[];

@@ -13,6 +13,8 @@ import { CatalogInputError } from './ImportLog';
 
 const ENCODINGS = ['UTF-8', 'windows-1252', 'UTF-16LE', 'UTF-16BE'];
 const DELIMITERS = [',', ';', '\t'];
+/** Fast mode would split the whole text into lines before it returns the first row. */
+const PARSER_OPTIONS = { fastMode: false, newline: '\n' } as const;
 
 function decodeText(bytes: Buffer): string {
   const { encoding } = jschardet.detect(bytes, { detectEncodings: ENCODINGS });
@@ -23,7 +25,11 @@ function decodeText(bytes: Buffer): string {
 /** The header decides: titles, decimal commas and lists of times mislead a count over all rows. */
 function selectDelimiter(text: string, columnNames: string[]): string {
   return DELIMITERS.map((delimiter) => {
-    const { data } = Papa.parse<string[]>(text, { delimiter, preview: HEADER_SEARCH_ROW_COUNT });
+    const { data } = Papa.parse<string[]>(text, {
+      ...PARSER_OPTIONS,
+      delimiter,
+      preview: HEADER_SEARCH_ROW_COUNT,
+    });
     return { delimiter, ...findHeaderRow(data, columnNames) };
   }).reduce((best, candidate) => (candidate.matchCount > best.matchCount ? candidate : best))
     .delimiter;
@@ -50,6 +56,7 @@ export function readCsvGrid(bytes: Buffer, columnNames: string[]): GridRow[] {
   const rows: GridRow[] = [];
   let rowNumber = 0;
   Papa.parse<string[]>(removeSpacesBeforeQuotes(text, delimiter), {
+    ...PARSER_OPTIONS,
     delimiter,
     step({ data: cells, errors }) {
       rowNumber++;

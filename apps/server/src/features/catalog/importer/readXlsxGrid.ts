@@ -2,11 +2,17 @@ import { MAX_CATALOG_FILE_BYTES } from '@escape-room/contract';
 import { unzipSync, zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/node';
 import { isCellEmpty, type Cell } from './cell';
-import { assertCellCount, findHeaderRow, type GridRow } from './grid';
+import {
+  assertCellCount,
+  assertRowCount,
+  findHeaderRow,
+  HEADER_SEARCH_ROW_COUNT,
+  type GridRow,
+} from './grid';
 import { CatalogInputError, formatValue } from './ImportLog';
 import { formatMebibytes } from './readLimitedFile';
 
-const MAX_UNCOMPRESSED_BYTES = 5 * MAX_CATALOG_FILE_BYTES;
+const MAX_UNCOMPRESSED_BYTES = 3 * MAX_CATALOG_FILE_BYTES;
 const ROW_OR_CELL_TAG_PATTERN = /<(?:\w+:)?(?:row|c)\s[^<>]*>/g;
 const ADDRESS_PATTERN = /\sr\s*=\s*["']([A-Z]*)([^"']*)/;
 const ERROR_TYPE_PATTERN = /(<(?:\w+:)?c\s[^<>]*\bt=)"e"/g;
@@ -15,8 +21,9 @@ function parseColumnLetters(letters: string): number {
   return [...letters].reduce((number, letter) => number * 26 + parseInt(letter, 36) - 9, 0);
 }
 
-/** Counts the rows and cells that the parser allocates, which includes every gap in the sheet. */
-function countAllocatedCells(xml: string): number {
+/** allocatedCellCount includes every gap in the sheet, which the parser fills. */
+function measureSheet(xml: string): { valueRowCount: number; allocatedCellCount: number } {
+  let valueRowCount = 0;
   let lastRowNumber = 0;
   let lastValueRowNumber = 0;
   let lastValueColumnNumber = 0;
@@ -25,11 +32,15 @@ function countAllocatedCells(xml: string): number {
     const rowNumber = Number(rowDigits) || 0;
     lastRowNumber = Math.max(lastRowNumber, rowNumber);
     if (columnLetters && !tag.endsWith('/>')) {
+      if (lastValueRowNumber < lastRowNumber) valueRowCount++;
       lastValueRowNumber = lastRowNumber;
       lastValueColumnNumber = Math.max(lastValueColumnNumber, parseColumnLetters(columnLetters));
     }
   }
-  return lastRowNumber + lastValueRowNumber * lastValueColumnNumber;
+  return {
+    valueRowCount,
+    allocatedCellCount: lastRowNumber + lastValueRowNumber * lastValueColumnNumber,
+  };
 }
 
 /** read-excel-file has no limits, so it receives an archive rebuilt from verified entries. */
@@ -51,7 +62,9 @@ function rebuildArchive(bytes: Buffer): Buffer {
   });
   for (const [name, content] of Object.entries(entries)) {
     const xml = new TextDecoder().decode(content);
-    cellCount += countAllocatedCells(xml);
+    const { valueRowCount, allocatedCellCount } = measureSheet(xml);
+    assertRowCount(valueRowCount - HEADER_SEARCH_ROW_COUNT);
+    cellCount += allocatedCellCount;
     assertCellCount(cellCount);
     // read-excel-file reads an error cell such as #REF! as empty, which would select the default.
     entries[name] = Buffer.from(xml.replace(ERROR_TYPE_PATTERN, '$1"str"'));
@@ -61,7 +74,7 @@ function rebuildArchive(bytes: Buffer): Buffer {
 
 async function readSheets(bytes: Buffer): Promise<{ sheet: string; data: Cell[][] }[]> {
   try {
-    return (await readXlsxFile(rebuildArchive(bytes))) as { sheet: string; data: Cell[][] }[];
+    return await readXlsxFile(rebuildArchive(bytes));
   } catch (cause) {
     if (cause instanceof CatalogInputError) throw cause;
     throw new CatalogInputError('must be an undamaged .xlsx workbook without a password', {
