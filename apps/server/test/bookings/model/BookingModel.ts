@@ -211,7 +211,7 @@ export class BookingModel {
     const share = this.findShare(booking, user);
     if (!share.claimedUntil) {
       share.owner = user;
-      share.claimedUntil = this.currentTime + 10 * MINUTE_MS;
+      share.claimedUntil = Math.min(this.currentTime + 10 * MINUTE_MS, booking.holdUntil);
       share.debitCents = applyBalance ? Math.min(this.balances[user], share.amountCents) : 0;
       this.balances[user] -= share.debitCents;
     }
