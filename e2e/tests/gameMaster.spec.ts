@@ -57,13 +57,17 @@ async function signOut(page) {
   await expect(getButton(page, 'Sign in')).toBeVisible();
 }
 
-/** Leaves the panel open, with an upload whose attempts have all failed. */
+/** Lets every attempt of an upload fail while another screen is open, then reopens the panel. */
 async function createFailedUpload(page, server) {
   const game = await createCheckedInGame(server);
   const uploadRequests = recordRequests(page, PHOTO_UPLOAD_URL_PATTERN);
   await page.route(PHOTO_UPLOAD_URL_PATTERN, (route) => route.abort());
   await signIn(page, game.gameMaster, '/game-master');
   await chooseImage(page, 'Upload finish photo', await createTestJpeg());
+  await getButton(page, 'Back').click();
+  await expect(page.getByText("A finish photo wasn't uploaded.")).toBeVisible();
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await page.getByRole('button', { name: /Game Master panel/ }).click();
   await expect(page.getByText('Photo not uploaded')).toBeVisible();
   return { ...game, uploadRequests };
 }
@@ -127,6 +131,8 @@ test('acceptance check 11: a finish photo completes the booking, prompts a revie
   expect((await user.api.get('/me/played')).body.items).toMatchObject([{ id: booking.room.id }]);
   await signIn(page, user, '/notifications');
   await expect(page.getByRole('button', { name: /How was/ })).toHaveCount(1);
+  await page.goto(`/bookings/${booking.id}`);
+  await expect(page.getByRole('img', { name: /photo/i })).toHaveJSProperty('naturalWidth', 300);
 });
 
 test('explains a denied camera, and shows each refusal of a scanned image file', async ({
@@ -210,10 +216,10 @@ test("reads today's list offline, and checks in manually after the outage", asyn
   const restoreApi = await blockApi(page, server);
   await page.reload();
   await expect(page.getByText(booking.code)).toBeVisible();
-  await expect(getButton(page, 'Retry')).toBeVisible();
+  await expect(page.getByText('Showing what was saved.').last()).toBeVisible();
   await server.clock.setCurrentTime('2027-01-11T15:00-03:00');
   await restoreApi();
-  await getButton(page, 'Retry').click();
+  await page.reload();
 
   await getButton(page, 'Check in').click();
   await expect(page.getByRole('dialog')).toContainText(booking.code);

@@ -45,7 +45,8 @@ const en = {
     cancelled: { title: 'Cancelled', message: 'This ticket is no longer valid.' },
     unknown_code: { title: 'Unknown code', message: "This QR isn't one of our tickets." },
   },
-  checkInClosed: 'Check-in opened at {{time}}, and the time to scan has passed.',
+  checkInClosed:
+    "Check-in opened at {{time}} and it's too late to scan. If it's in today's list, check it in there.",
   timeOnDate: '{{time}} on {{date}}',
   photo: {
     upload: 'Upload finish photo',
@@ -55,7 +56,7 @@ const en = {
     captureFailed: "We couldn't get that photo. Try again.",
     uploadFailed: 'Photo not uploaded',
     keptOnDevice: "It's saved on this device.",
-    retryFromPanel: "A finish photo wasn't uploaded. You can retry it from the Game Master panel.",
+    failureToast: "A finish photo wasn't uploaded. It's waiting in the Game Master panel.",
     discard: 'Discard',
     discardTitle: 'Discard this photo?',
     discardMessage: "It's only on this device, so the players won't get it.",
@@ -105,7 +106,8 @@ const es: Translations<typeof en> = {
     cancelled: { title: 'Cancelada', message: 'Esta entrada ya no es válida.' },
     unknown_code: { title: 'Código desconocido', message: 'Este QR no es una entrada nuestra.' },
   },
-  checkInClosed: 'El ingreso abrió a las {{time}} y ya pasó el horario para escanear.',
+  checkInClosed:
+    'El ingreso abrió a las {{time}} y ya es tarde para escanear. Si está en la lista de hoy, registralo ahí.',
   timeOnDate: '{{time}} del {{date}}',
   photo: {
     upload: 'Subir foto final',
@@ -115,7 +117,7 @@ const es: Translations<typeof en> = {
     captureFailed: 'No pudimos obtener esa foto. Probá de nuevo.',
     uploadFailed: 'La foto no se subió',
     keptOnDevice: 'Quedó guardada en este dispositivo.',
-    retryFromPanel: 'Una foto final no se subió. Podés reintentar desde el panel de Game Master.',
+    failureToast: 'Una foto final no se subió. Quedó en el panel de Game Master.',
     discard: 'Descartar',
     discardTitle: '¿Descartar esta foto?',
     discardMessage: 'Solo está en este dispositivo, así que los jugadores no la van a recibir.',

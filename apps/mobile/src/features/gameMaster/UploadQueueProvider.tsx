@@ -32,7 +32,7 @@ export function UploadQueueProvider({ children }: { children: ReactNode }): Reac
         showToast(i18n.t('gameMaster.photo.uploaded'));
         await invalidateEndpoints(queryClient, [gameMasterEndpoints.listTodayBookings]);
       },
-      onFailed: () => showToast(i18n.t('gameMaster.photo.retryFromPanel')),
+      onFailed: () => showToast(i18n.t('gameMaster.photo.failureToast')),
     }),
   );
 
