@@ -6,16 +6,24 @@ import { sendMessagePage } from '../pages/sendMessagePage';
 import { ApiError } from './ApiError';
 import { getPageLanguage } from './requestLanguage';
 
+/** Returns the part of the request that Fastify or a plugin refused before the route's handler. */
+function getInvalidPartName({ code = '' }: Partial<FastifyError>): string {
+  if (code === 'FST_ERR_CTP_INVALID_MEDIA_TYPE') return 'Content-Type';
+  return code.startsWith('FST_ERR_CTP_') ? 'body' : 'url';
+}
+
 function convertToApiError(error: FastifyError, request: FastifyRequest): ApiError {
   if (error instanceof ApiError) return error;
   if (error.statusCode === 413) {
-    return new ApiError(
-      'payload_too_large',
-      `body must be at most ${request.routeOptions.bodyLimit} bytes`,
-    );
+    const description = `must be at most ${request.routeOptions.bodyLimit} bytes`;
+    return new ApiError('payload_too_large', `body ${description}`, {
+      fieldErrors: { body: [description] },
+    });
   }
   if (error.statusCode !== undefined && error.statusCode < 500) {
-    return new ApiError('invalid_input', error.message);
+    return new ApiError('invalid_input', error.message, {
+      fieldErrors: { [getInvalidPartName(error)]: [error.message] },
+    });
   }
   if (hasSqlState(error, 'lockNotAvailable')) {
     return new ApiError('service_unavailable', 'database lock timeout');

@@ -30,7 +30,12 @@ function isSupportedYear(isoText: string): boolean {
 export const idSchema = z.guid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 const YEAR_RANGE_MESSAGE = 'year must be between 2000 and 2999';
-export const instantSchema = z.iso.datetime().refine(isSupportedYear, YEAR_RANGE_MESSAGE);
+/** Allows nanoseconds. ISO 8601 allows a fraction of any length, which PostgreSQL rejects. */
+const MAX_INSTANT_LENGTH = 30;
+export const instantSchema = z.iso
+  .datetime()
+  .max(MAX_INSTANT_LENGTH)
+  .refine(isSupportedYear, YEAR_RANGE_MESSAGE);
 export const dateSchema = z.iso.date().refine(isSupportedYear, YEAR_RANGE_MESSAGE);
 export const centsSchema = z.int().nonnegative();
 export const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH).check(z.email());

@@ -29,7 +29,7 @@ type ListParameters = [
   cursorRoomId: string | undefined,
 ];
 
-const favouriteCursorSchema = z.tuple([instantSchema.max(24), idSchema]);
+const favouriteCursorSchema = z.tuple([instantSchema, idSchema]);
 const playedCursorSchema = z.tuple([dateSchema, idSchema]);
 
 function buildListSql(tableName: string, sortColumn: string, sortFieldSql: string): string {

@@ -1,6 +1,7 @@
 import type { Selectable } from 'kysely';
 import type { Database } from '../../../database/connection';
 import type { Bookings } from '../../../database/schema';
+import { createNotFoundError } from '../../../http/ApiError';
 
 export interface Ticket extends Selectable<Bookings> {
   roomName: string;
@@ -26,5 +27,5 @@ export function getTicket(database: Database, bookingId: string): Promise<Ticket
       'venues.timeZone',
     ])
     .where('bookings.id', '=', bookingId)
-    .executeTakeFirstOrThrow();
+    .executeTakeFirstOrThrow(() => createNotFoundError('booking', bookingId));
 }
