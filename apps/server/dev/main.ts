@@ -12,10 +12,11 @@ import { readDevelopmentEnvironment } from './environment';
 import { fakeGoogleIdentity } from './fakeGoogleIdentity';
 import { createFakePaymentProvider } from './fakePaymentProvider';
 import { fakePushSender } from './fakePushSender';
+import { registerDevPage } from './page/registerDevPage';
 import { prepareDatabase } from './prepareDatabase';
+import { printSummary } from './printSummary';
 import { registerDevRoutes } from './routes';
 import { registerSamplePolicyPages, SAMPLE_POLICY_URLS } from './samplePolicyPages';
-import { DEMO_PASSWORD, DEMO_PLAYER_EMAIL } from './seed/demoPlayer';
 import { seedDemoData } from './seed/seedDemoData';
 
 const LOOPBACK_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
@@ -24,7 +25,7 @@ await runCommand(async () => {
   const environment = readDevelopmentEnvironment();
   const logger = pino({ level: environment.LOG_LEVEL });
   const config: AppConfig = {
-    publicUrl: environment.PUBLIC_URL ?? `http://localhost:${environment.PORT}`,
+    publicUrl: environment.PUBLIC_URL,
     browserAppUrl: environment.BROWSER_APP_URL,
     signingSecret: environment.SIGNING_SECRET,
     trustProxy: environment.TRUST_PROXY,
@@ -56,8 +57,15 @@ await runCommand(async () => {
     }),
   );
   registerDevRoutes(app, dependencies);
+  registerDevPage(app, dependencies, environment.mailCatcherUrl);
   registerSamplePolicyPages(app.server);
   await serveApp(app, dependencies, environment.HOST, environment.PORT);
+  if (process.send) {
+    // Under superviseApi, whose process prints the summary. The channel closes if that is killed.
+    process.once('disconnect', () => process.kill(process.pid));
+    process.send('ready');
+    return;
+  }
   console.log(`API listening at ${config.publicUrl}`);
-  console.log(`Demo player: ${DEMO_PLAYER_EMAIL} / ${DEMO_PASSWORD}`);
+  printSummary({ 'Demo tools': `${config.publicUrl}/dev` });
 });

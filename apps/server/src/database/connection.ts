@@ -26,6 +26,8 @@ const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 30 * SECOND_MS;
 const LOCK_TIMEOUT_MS = 20 * SECOND_MS;
 
+export const DATABASE_PLUGINS = [new CamelCasePlugin({ maintainNestedObjectKeys: true })];
+
 /** Kysely passes no statement name to pg; this pool adds the one from definePreparedQuery. */
 function createStatementNamingPool(pool: pg.Pool): PostgresPool {
   return {
@@ -60,7 +62,7 @@ export function connectToDatabase(databaseUrl: string, logger: Logger): Database
 
   const database = new Kysely<DB>({
     dialect: new PostgresDialect({ pool: createStatementNamingPool(pool) }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    plugins: DATABASE_PLUGINS,
   });
   return { database, pool };
 }

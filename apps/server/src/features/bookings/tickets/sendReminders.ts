@@ -7,7 +7,7 @@ import { getNotificationDetails } from '../notificationDetails';
 import { listTicketHolderIds } from '../ticketHolders';
 import { getTicket } from './queries';
 
-const REMINDER_LEAD_TIMES_MS = [24 * HOUR_MS, 2 * HOUR_MS];
+export const REMINDER_LEAD_TIMES_MS = [24 * HOUR_MS, 2 * HOUR_MS];
 
 /** Reminders that are due together, as after an outage, are sent as one. */
 function buildDuePredicate(currentTime: Date): Expression<SqlBool> {
