@@ -5,10 +5,14 @@ import { expect, test } from '../support/fixtures';
 
 const FAKE_GOOGLE_EMAIL = 'google.demo@example.com';
 
-async function submitSignUpForm(page, email) {
+async function fillSignUpFields(page, email) {
   await page.getByRole('textbox', { name: 'Name' }).fill('Ana Pérez');
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
   await page.getByRole('textbox', { name: 'Password' }).fill(TEST_PASSWORD);
+}
+
+async function submitSignUpForm(page, email) {
+  await fillSignUpFields(page, email);
   await page.getByRole('checkbox', { name: 'I accept the terms' }).click();
   await page.getByRole('button', { name: 'Create account' }).click();
 }
@@ -64,6 +68,17 @@ test('sign-up shows each error at its field and keeps the input', async ({ page,
 
   await expect(page.getByRole('alert')).toHaveText([/This email already has an account/]);
   await expect(page.getByRole('textbox', { name: 'Password' })).toHaveValue(TEST_PASSWORD);
+});
+
+test('sign-up scrolls to the terms if they are the only error', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 400 });
+  await page.goto('/sign-up');
+  await fillSignUpFields(page, createEmail());
+  await page.getByRole('textbox', { name: 'Name' }).click();
+
+  await page.getByRole('button', { name: 'Create account' }).click();
+
+  await expect(page.getByText('Accept the terms to create')).toBeInViewport();
 });
 
 test('sign-in distinguishes a wrong password from an unreachable server', async ({
