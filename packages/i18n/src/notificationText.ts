@@ -15,6 +15,7 @@ const en = {
     group_failed: 'The group didn’t finish paying',
     group_reminder: 'Your share is still unpaid',
     review_prompt: 'How was your game?',
+    booking_rescheduled: 'Your game has a new time',
     booking_cancelled: 'Booking cancelled',
     booking_expired: 'Your booking expired',
     balance_credit: 'Money added to your balance',
@@ -25,6 +26,7 @@ const en = {
   slotReleased: 'That time is no longer held.',
   reviewInvitation: 'Rate the room and help others choose.',
   formatGame: (roomName: string, startsAt: string): string => `${roomName} · ${startsAt}.`,
+  formatPreviousStart: (startsAt: string): string => `It was on ${startsAt}.`,
   formatRefund: (amount: string): string => `${amount} went back to your balance.`,
   formatCredit: (amount: string): string =>
     `We added ${amount} to your balance, for your next booking.`,
@@ -43,6 +45,7 @@ const es: Translations<typeof en> = {
     group_failed: 'El grupo no completó el pago',
     group_reminder: 'Falta pagar tu parte',
     review_prompt: '¿Qué tal estuvo el juego?',
+    booking_rescheduled: 'Tu juego cambió de horario',
     booking_cancelled: 'Reserva cancelada',
     booking_expired: 'Tu reserva venció',
     balance_credit: 'Tenés saldo a favor',
@@ -53,6 +56,7 @@ const es: Translations<typeof en> = {
   slotReleased: 'El horario se liberó.',
   reviewInvitation: 'Calificá la sala y ayudá a otros a elegir.',
   formatGame: (roomName, startsAt) => `${roomName} · ${startsAt}.`,
+  formatPreviousStart: (startsAt) => `Antes era el ${startsAt}.`,
   formatRefund: (amount) => `Te devolvimos ${amount} a tu saldo.`,
   formatCredit: (amount) => `Sumamos ${amount} a tu saldo, para tu próxima reserva.`,
   formatUnusedPayment: (roomName) => `No pudimos aplicar un pago a ${roomName}.`,
@@ -75,6 +79,7 @@ function listSentences(
   const formatInstant = (instant: string | undefined): string | undefined =>
     instant && timeZone && formatDateTime(instant, timeZone, language, 'longDateTime');
   const startsAt = formatInstant(details.startsAt);
+  const previousStartsAt = formatInstant(details.previousStartsAt);
   const deadline = formatInstant(details.deadline);
   const amount = amountCents ? formatMoney(amountCents, language) : undefined;
   const game = roomName && startsAt && text.formatGame(roomName, startsAt);
@@ -84,6 +89,8 @@ function listSentences(
   switch (kind) {
     case 'confirmation':
       return [game, text.ticketReady];
+    case 'booking_rescheduled':
+      return [game, previousStartsAt && text.formatPreviousStart(previousStartsAt)];
     case 'reminder':
       return [game, text.arrivalAdvice];
     case 'review_prompt':

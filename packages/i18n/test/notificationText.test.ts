@@ -31,6 +31,12 @@ it.each([
   ],
   ['group_failed', { amountCents: 0 }, 'El grupo no completó el pago', 'El horario se liberó.'],
   [
+    'booking_rescheduled',
+    { previousStartsAt: '2027-01-16T02:00:00.000Z' },
+    'Tu juego cambió de horario',
+    'Antes era el viernes, 15 de enero, 23:00.',
+  ],
+  [
     'booking_cancelled',
     { amountCents: 800_000 },
     'Reserva cancelada',

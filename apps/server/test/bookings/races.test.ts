@@ -14,10 +14,11 @@ import {
   listInboxItems,
   payTestShare,
   requestBooking,
+  requestReschedule,
   requestSharePayment,
 } from '../support/bookings';
 import { startServerProcess } from '../support/childProcesses';
-import { createTestSlot, createTestUser } from '../support/factories';
+import { createOffsetSlot, createTestSlot, createTestUser } from '../support/factories';
 import { startSmtpServer } from '../support/smtpServer';
 import { createTestDatabase } from '../support/testDatabase';
 
@@ -67,6 +68,15 @@ async function createGroupAwaitingLastApproval() {
   const { payment } = (await requestSharePayment(member, group, true)).body;
   return { user, member, booking, group, payment };
 }
+
+async function createTwoBookingsOfOneRoom() {
+  const first = await createConfirmedBooking(firstServer);
+  const slot = await createOffsetSlot(firstServer, first.slot, DAY_MS);
+  return [first, await createConfirmedBooking(firstServer, { slot })];
+}
+
+const listSlotIds = (results) =>
+  Promise.all(results.map(async ({ user, booking }) => (await fetchBooking(user, booking)).slotId));
 
 it('gives one slot to exactly one of 100 users', async () => {
   const slot = await createTestSlot(firstServer);
@@ -183,6 +193,79 @@ it('does not deadlock when groups with the same payers are cancelled at once', a
   expect(listOutcomes(responses)).toEqual(Array(4).fill('accepted'));
   expect(await listBalances(users)).toEqual(Array(4).fill(8000));
 });
+
+it('moves exactly one of two bookings to one slot', { repeats: 4 }, async () => {
+  const results = await createTwoBookingsOfOneRoom();
+  const targetSlot = await createOffsetSlot(firstServer, results[0].slot, 2 * DAY_MS);
+  const responses = await Promise.all(
+    results.map(({ user, booking }, index) =>
+      requestReschedule(routeUserTo(user, index), booking, targetSlot),
+    ),
+  );
+  expect(listOutcomes(responses)).toEqual(['accepted', 'slot_unavailable']);
+  // Without the room lock, the unique index would refuse the second, with another message.
+  expect(responses.find(({ body }) => body.error).body.error.message).toMatch(/is not open$/);
+  expect(await listSlotIds(results)).toEqual(
+    results.map(({ slot }, index) => (responses[index].status === 200 ? targetSlot.id : slot.id)),
+  );
+});
+
+it("refuses both of two bookings that move to each other's slot", { repeats: 4 }, async () => {
+  const results = await createTwoBookingsOfOneRoom();
+  const responses = await Promise.all(
+    results.map(({ user, booking }, index) =>
+      requestReschedule(routeUserTo(user, index), booking, results[1 - index].slot),
+    ),
+  );
+  expect(listOutcomes(responses)).toEqual(['slot_unavailable', 'slot_unavailable']);
+  expect(await listSlotIds(results)).toEqual(results.map(({ slot }) => slot.id));
+});
+
+it.each(START_OFFSETS_MS)(
+  'refunds once and releases both slots when a move meets a cancellation (%i ms)',
+  async (startOffsetMs) => {
+    const member = await createTestUser(firstServer);
+    const { user, booking, slot } = await createConfirmedBooking(firstServer, {
+      members: [member],
+    });
+    const targetSlot = await createOffsetSlot(firstServer, slot, DAY_MS);
+    const [move, cancellation] = await runRace(
+      startOffsetMs,
+      () => requestReschedule(routeUserTo(user, 1), booking, targetSlot),
+      () => requestCancellation(user, booking),
+    );
+    expect([
+      ['accepted', targetSlot.id],
+      ['reschedule_not_allowed', slot.id],
+    ]).toContainEqual([...listOutcomes([move]), cancellation.body.slotId]);
+    expect(await listBalances([user, member])).toEqual([4000, 4000]);
+    expect((await listInboxItems(testDatabase, member)).at(-1)).toMatchObject({
+      kind: 'booking_cancelled',
+      details: { startsAt: cancellation.body.startsAt },
+    });
+    const responses = await Promise.all(
+      [slot, targetSlot].map((item) => requestBooking(member, item)),
+    );
+    expect(listOutcomes(responses)).toEqual(['accepted', 'accepted']);
+  },
+);
+
+it.each(START_OFFSETS_MS)(
+  'accepts either a move into the cutoff or a cancellation, never both (%i ms)',
+  async (startOffsetMs) => {
+    const { user, booking, slot } = await createConfirmedBooking(firstServer);
+    const targetSlot = await createOffsetSlot(firstServer, slot, -2.5 * DAY_MS);
+    const [move, cancellation] = await runRace(
+      startOffsetMs,
+      () => requestReschedule(routeUserTo(user, 1), booking, targetSlot),
+      () => requestCancellation(user, booking),
+    );
+    expect([
+      [200, 409, 0],
+      [409, 200, 8000],
+    ]).toContainEqual([move.status, cancellation.status, ...(await listBalances([user]))]);
+  },
+);
 
 it('settles an approval without a webhook on the next job run, during its backoff', async () => {
   const { user, payment } = await createPendingBooking(firstServer);

@@ -112,16 +112,19 @@ describe('preferences', () => {
     },
   );
 
-  it.each(['confirmation', 'booking_cancelled', 'booking_expired', 'balance_credit'])(
-    'stores %s with every category off',
-    async (kind) => {
-      const user = await createTestUser(server, {
-        notifyPrefs: { reminders: false, groups: false, reviews: false, marketing: false },
-      });
-      await notifyUser(user, { kind });
-      expect((await getInbox(user)).items).toMatchObject([{ kind }]);
-    },
-  );
+  it.each([
+    'confirmation',
+    'booking_rescheduled',
+    'booking_cancelled',
+    'booking_expired',
+    'balance_credit',
+  ])('stores %s with every category off', async (kind) => {
+    const user = await createTestUser(server, {
+      notifyPrefs: { reminders: false, groups: false, reviews: false, marketing: false },
+    });
+    await notifyUser(user, { kind });
+    expect((await getInbox(user)).items).toMatchObject([{ kind }]);
+  });
 
   it('stores and delivers nothing after a deletion request', async () => {
     const user = await createTestUser(server, { contactChannel: 'email' });

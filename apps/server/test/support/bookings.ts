@@ -121,6 +121,10 @@ export async function createConfirmedBooking(server, { members = [], ...options 
   return { ...result, booking };
 }
 
+export function requestReschedule(user, booking, slot) {
+  return user.api.post(`/bookings/${booking.id}/reschedule`, { slotId: slot.id });
+}
+
 export async function fetchBooking(user, { id }) {
   return getSuccessBody(await user.api.get(`/bookings/${id}`));
 }

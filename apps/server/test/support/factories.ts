@@ -87,6 +87,15 @@ export async function createTestRoom(server, { venue = undefined, ...overrides }
   return { ...room, venue };
 }
 
+/** Creates another slot of the same room, offsetMs after the given one. */
+export function createOffsetSlot(server, { room, startsAt }, offsetMs, overrides = {}) {
+  return createTestSlot(server, {
+    room,
+    startsAt: addMilliseconds(startsAt, offsetMs),
+    ...overrides,
+  });
+}
+
 /** Returns the slots row with its `room`, which is created unless it is passed. Starts in 3 days. */
 export async function createTestSlot(server, { room = undefined, ...overrides } = {}) {
   room ??= await createTestRoom(server);

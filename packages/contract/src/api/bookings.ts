@@ -105,6 +105,15 @@ export const bookingEndpoints = {
     params: idParamsSchema,
     response: bookingSchema,
   }),
+  rescheduleBooking: defineEndpoint({
+    method: 'POST',
+    path: '/bookings/:id/reschedule',
+    summary: 'Move a confirmed booking to another open slot of its room',
+    access: 'user',
+    params: idParamsSchema,
+    body: z.object({ slotId: idSchema }),
+    response: bookingSchema,
+  }),
   getPdfUrl: defineEndpoint({
     method: 'GET',
     path: '/bookings/:id/pdf-url',

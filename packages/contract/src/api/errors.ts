@@ -24,6 +24,8 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   booking_not_checked_in: 409,
   booking_not_completed: 409,
   cancellation_not_allowed: 409,
+  reschedule_not_allowed: 409,
+  slot_unchanged: 409,
   split_unavailable: 409,
   group_closed: 409,
   share_already_paid: 409,

@@ -17,6 +17,7 @@ const notificationKindSchema = z.enum([
   'group_failed',
   'group_reminder',
   'review_prompt',
+  'booking_rescheduled',
   'booking_cancelled',
   'booking_expired',
   'balance_credit',
@@ -28,6 +29,7 @@ const notificationDetailsSchema = z
   .object({
     roomName: z.string(),
     startsAt: instantSchema,
+    previousStartsAt: instantSchema,
     timeZone: z.string(),
     amountCents: centsSchema.describe('The amount credited to, or owed by, the recipient'),
     deadline: instantSchema,

@@ -27,3 +27,11 @@ export function canCancelBooking(
     status === 'pending_payment' || (status === 'confirmed' && currentTime <= cancellationDeadline)
   );
 }
+
+export function canRescheduleBooking(
+  status: BookingStatus,
+  cancellationDeadline: Date,
+  currentTime: Date,
+): boolean {
+  return status === 'confirmed' && canCancelBooking(status, cancellationDeadline, currentTime);
+}

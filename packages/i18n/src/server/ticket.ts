@@ -18,6 +18,9 @@ const en = {
   mail: {
     heading: 'Booking confirmed',
     introduction: 'Your ticket is attached, and it’s in the app too. Show its QR code at the door.',
+    rescheduleHeading: 'Your game has a new time',
+    formatRescheduleIntroduction: (previousStartsAt: string): string =>
+      `This booking was for ${previousStartsAt}. Your updated ticket is attached; its QR code is the same.`,
     formatCancellationDeadline: (deadline: string): string =>
       `You can cancel until ${deadline}. Refunds go to your balance.`,
     notCancellable: 'This booking can no longer be cancelled.',
@@ -43,6 +46,9 @@ const es: Translations<typeof en> = {
   mail: {
     heading: 'Reserva confirmada',
     introduction: 'Tu entrada va adjunta y también está en la app. Mostrá el código QR al llegar.',
+    rescheduleHeading: 'Tu juego cambió de horario',
+    formatRescheduleIntroduction: (previousStartsAt) =>
+      `Esta reserva era para el ${previousStartsAt}. Va adjunta tu entrada actualizada; el código QR es el mismo.`,
     formatCancellationDeadline: (deadline) =>
       `Podés cancelar hasta el ${deadline}. La devolución va a tu saldo.`,
     notCancellable: 'Esta reserva ya no se puede cancelar.',

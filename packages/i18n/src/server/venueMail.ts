@@ -2,6 +2,8 @@
 export const venueMailText = {
   bookerLabel: 'Reservó',
   phoneLabel: 'Teléfono',
+  formatTimeChange: (previousStartsAt: string, startsAt: string): string =>
+    `Esta reserva pasó del ${previousStartsAt} al ${startsAt}.`,
   events: {
     confirmed: {
       heading: 'Nueva reserva confirmada',
@@ -12,6 +14,14 @@ export const venueMailText = {
       heading: 'Reserva cancelada',
       message:
         'Esta reserva se canceló y su entrada ya no es válida. De la devolución nos ocupamos nosotros.',
+    },
+    rescheduled: {
+      heading: 'Reserva reprogramada',
+      message: 'El horario anterior quedó libre. El código y el total son los mismos.',
+    },
+    rescheduledThenCancelled: {
+      heading: 'Reserva reprogramada y luego cancelada',
+      message: 'Después se canceló, así que no ocupa ninguno de los dos horarios.',
     },
     confirmedThenCancelled: {
       heading: 'Reserva confirmada y luego cancelada',

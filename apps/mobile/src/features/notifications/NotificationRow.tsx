@@ -8,6 +8,7 @@ import {
 import { formatNotification } from '@escape-room/i18n';
 import type { LucideIcon } from 'lucide-react-native';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Star from 'lucide-react-native/icons/star';
@@ -40,6 +41,7 @@ const APPEARANCE_BY_KIND: Record<NotificationKind, { icon: LucideIcon; tone: Ton
   group_failed: { icon: Users, tone: 'danger' },
   group_reminder: { icon: Hourglass, tone: 'accent' },
   review_prompt: { icon: Star, tone: 'accent' },
+  booking_rescheduled: { icon: CalendarClock, tone: 'accent' },
   booking_cancelled: { icon: CalendarX, tone: 'danger' },
   booking_expired: { icon: TimerOff, tone: 'danger' },
   balance_credit: { icon: Wallet, tone: 'success' },

@@ -1,9 +1,9 @@
-import { MAX_ROOM_DURATION_MIN, type CountryCode } from '@escape-room/contract';
+import type { CountryCode } from '@escape-room/contract';
 import type { Database } from '../../database/connection';
 import { definePreparedQuery } from '../../database/preparedQuery';
 import { createNotFoundError } from '../../http/ApiError';
 import { buildSlotOpenSql } from '../catalog/slotAvailability';
-import { buildBookingOverdueSql } from './expireHolds';
+import { buildBookingOverdueSql, buildOverdueSlotHoldsSql } from './expireHolds';
 
 /** Everything about a slot and an account that decides a booking request. */
 export interface CheckoutState {
@@ -40,13 +40,7 @@ const selectCheckoutState = definePreparedQuery<
      ${buildSlotOpenSql('$3::timestamptz')} AS is_slot_open,
      users.balance_cents, users.deletion_requested_at IS NOT NULL AS is_account_deleted,
      holds.pending_booking_count, holds.unpaid_group_count, holds.held_booking_id,
-     holds.overdue_booking_ids || ARRAY(
-       SELECT id FROM bookings
-       WHERE room_id = rooms.id AND status = 'pending_payment' AND hold_until <= $3
-         AND starts_at > slots.starts_at - interval '${MAX_ROOM_DURATION_MIN} minutes'
-         AND starts_at < slots.starts_at + make_interval(mins => rooms.duration_min)
-         AND ends_at > slots.starts_at
-     ) AS overdue_booking_ids
+     holds.overdue_booking_ids || ${buildOverdueSlotHoldsSql('$3')} AS overdue_booking_ids
    FROM slots
    JOIN rooms ON rooms.id = slots.room_id
    JOIN venues ON venues.id = rooms.venue_id

@@ -1,5 +1,6 @@
 import type { Transaction } from '../../database/connection';
 import { definePreparedQuery } from '../../database/preparedQuery';
+import { BOOKING_OVERLAPS_SLOT_SQL } from '../catalog/slotAvailability';
 import { splitIntoBatches } from '../catalog/splitIntoBatches';
 import { closeBooking } from './closeBooking';
 import { expireClaim, isClaimOverdue, listActiveClaims } from './groups/shareClaims';
@@ -23,6 +24,12 @@ export function buildBookingOverdueSql(currentTimeSql: string): string {
   return `(bookings.status = 'pending_payment' AND least(bookings.hold_until, (
     SELECT min(expires_at) FILTER (WHERE status = 'active')
     FROM share_claims WHERE booking_id = bookings.id)) <= ${currentTimeSql})`;
+}
+
+/** An expression over `slots` and `rooms`: the ids of the overdue holds that overlap the slot. */
+export function buildOverdueSlotHoldsSql(currentTimeSql: string): string {
+  return `ARRAY(SELECT id FROM bookings WHERE ${BOOKING_OVERLAPS_SLOT_SQL}
+    AND status = 'pending_payment' AND hold_until <= ${currentTimeSql})`;
 }
 
 /** Expires the booking if its hold is over, or else its overdue claims. Synchronize it first. */

@@ -1,6 +1,5 @@
 import type { BookingRequest, PaymentSplit } from '@escape-room/contract';
 import type { Transaction } from '../../database/connection';
-import { definePreparedQuery } from '../../database/preparedQuery';
 import { postBalanceEntry } from '../ledger/postBalanceEntry';
 import { checkBookingRequest } from './checkBookingRequest';
 import { getCheckoutState, listAffectedBookingIds, type CheckoutState } from './checkoutState';
@@ -9,7 +8,7 @@ import { expireLockedBooking } from './expireHolds';
 import { createGroup } from './groups/createGroup';
 import { startSharePayment } from './groups/startSharePayment';
 import { insertBooking } from './insertBooking';
-import { lockBookings, type LockedBooking } from './lockBookings';
+import { lockBookings, lockRoom, lockRoomAndUser, type LockedBooking } from './lockBookings';
 import { insertPaymentAttempt, type PaymentAttempt } from './payments/checkout';
 import { startNextAttempt } from './payments/retryPayment';
 
@@ -20,16 +19,6 @@ interface StartedBooking {
 
 /** The same account took the slot after the read-only check, so that booking is not locked. */
 export class ConcurrentHoldError extends Error {}
-
-const LOCK_ROOM_SQL = 'SELECT FROM rooms WHERE id = $1 FOR NO KEY UPDATE';
-
-const lockRoom = definePreparedQuery<[roomId: string], never>('lock_booked_room', LOCK_ROOM_SQL);
-
-// A row is locked only after its WHERE clause is evaluated, so the room lock comes first.
-const lockRoomAndUser = definePreparedQuery<[roomId: string, userId: string], never>(
-  'lock_booked_room_and_user',
-  `SELECT FROM users WHERE id = $2 AND EXISTS (${LOCK_ROOM_SQL}) FOR NO KEY UPDATE`,
-);
 
 async function lockCheckout(
   transaction: Transaction,

@@ -8,10 +8,9 @@ import {
 } from '@escape-room/contract';
 import type { Transaction } from '../../database/connection';
 import { definePreparedQuery } from '../../database/preparedQuery';
-import { hasSqlState } from '../../database/sqlState';
-import { ApiError } from '../../http/ApiError';
 import type { CheckoutState } from './checkoutState';
 import type { LockedBooking } from './lockBookings';
+import { rethrowSlotConflict } from './slotConflict';
 import { generateTicketCredentials } from './ticketCredentials';
 
 const insertBookingRow = definePreparedQuery<
@@ -80,12 +79,7 @@ export async function insertBooking(
     cancellationCutoffHours,
     booking.holdUntil,
     currentTime,
-  ).catch((cause: unknown) => {
-    if (!hasSqlState(cause, 'uniqueViolation', 'exclusionViolation')) throw cause;
-    throw new ApiError('slot_unavailable', `slot ${request.slotId} has an active booking`, {
-      cause,
-    });
-  });
+  ).catch((cause: unknown) => rethrowSlotConflict(cause, request.slotId));
   const isCodeTaken = insertedRows.length === 0;
   return isCodeTaken ? insertBooking(transaction, userId, request, state, currentTime) : booking;
 }

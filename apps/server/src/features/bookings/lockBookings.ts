@@ -18,6 +18,19 @@ export interface LockedBooking {
   timeZone: string;
 }
 
+const LOCK_ROOM_SQL = 'SELECT FROM rooms WHERE id = $1 FOR NO KEY UPDATE';
+
+export const lockRoom = definePreparedQuery<[roomId: string], never>(
+  'lock_booked_room',
+  LOCK_ROOM_SQL,
+);
+
+// A row is locked only after its WHERE clause is evaluated, so the room lock comes first.
+export const lockRoomAndUser = definePreparedQuery<[roomId: string, userId: string], never>(
+  'lock_booked_room_and_user',
+  `SELECT FROM users WHERE id = $2 AND EXISTS (${LOCK_ROOM_SQL}) FOR NO KEY UPDATE`,
+);
+
 const selectBookingsForUpdate = definePreparedQuery<[bookingIds: string[]], LockedBooking>(
   'select_bookings_for_update',
   `SELECT bookings.id, bookings.user_id, bookings.status, bookings.starts_at, bookings.hold_until,

@@ -7,6 +7,7 @@ import { createBooking } from './createBooking';
 import { getBooking } from './getBooking';
 import { listBookings } from './listBookings';
 import type { PaymentDependencies } from './payments/PaymentDependencies';
+import { rescheduleBooking } from './rescheduleBooking';
 
 export function registerBookingRoutes(
   server: FastifyInstance,
@@ -23,5 +24,8 @@ export function registerBookingRoutes(
   );
   registerEndpoint(server, bookingEndpoints.cancelBooking, ({ caller, params }) =>
     cancelBooking(dependencies, caller.userId, params.id),
+  );
+  registerEndpoint(server, bookingEndpoints.rescheduleBooking, ({ caller, params, body }) =>
+    rescheduleBooking(dependencies, caller.userId, params.id, body.slotId),
   );
 }

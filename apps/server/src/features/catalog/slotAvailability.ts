@@ -48,8 +48,8 @@ export function buildBookingOccupiesSlotSql(currentTimeSql: string): string {
     AND (bookings.status <> 'pending_payment' OR bookings.hold_until > ${currentTimeSql})`;
 }
 
-/** True if the slot can be booked at currentTimeSql. */
-export function buildSlotOpenSql(currentTimeSql: string): string {
+/** True if the slot can be booked at currentTimeSql, apart from the booking ignoredBookingIdSql. */
+export function buildSlotOpenSql(currentTimeSql: string, ignoredBookingIdSql?: string): string {
   // OFFSET 0 keeps each subquery an index probe per slot; as an anti-join it can be planned as a
   // scan of all the room's rows.
   return `(rooms.active AND slots.is_scheduled AND NOT slots.is_closed
@@ -59,6 +59,7 @@ export function buildSlotOpenSql(currentTimeSql: string): string {
       SELECT FROM bookings
       WHERE ${BOOKING_OVERLAPS_SLOT_SQL}
         AND ${buildBookingOccupiesSlotSql(currentTimeSql)}
+        ${ignoredBookingIdSql ? `AND bookings.id <> ${ignoredBookingIdSql}` : ''}
       OFFSET 0)
     AND NOT EXISTS (
       SELECT FROM slots AS closed_slots

@@ -13,12 +13,13 @@ export type NewNotification = Pick<
 interface NotificationPolicy {
   /** Null for a kind that no preference turns off. */
   category: keyof NotifyPrefs | null;
-  /** True for a kind that confirms, cancels or moves money. */
+  /** True for a kind that confirms, reschedules, cancels or moves money. */
   isAlwaysInInbox: boolean;
 }
 
 const POLICY_BY_KIND: Record<NotificationKind, NotificationPolicy> = {
   confirmation: { category: null, isAlwaysInInbox: true },
+  booking_rescheduled: { category: null, isAlwaysInInbox: true },
   booking_cancelled: { category: null, isAlwaysInInbox: true },
   booking_expired: { category: null, isAlwaysInInbox: true },
   balance_credit: { category: null, isAlwaysInInbox: true },

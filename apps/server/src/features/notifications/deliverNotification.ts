@@ -32,8 +32,8 @@ export async function deliverNotification(
     });
     return;
   }
-  // A confirmation has its own mail, with the PDF.
-  if (notification.kind === 'confirmation') return;
+  // These kinds have their own mail, with the PDF.
+  if (notification.kind === 'confirmation' || notification.kind === 'booking_rescheduled') return;
   await mailSender.sendMail({
     to: recipient.email,
     ...renderNotificationMail(notification, recipient.language, config.browserAppUrl),

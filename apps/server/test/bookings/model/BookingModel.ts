@@ -14,10 +14,7 @@ export class BookingModel {
 
   /** Each request method returns its outcome: an error code, or a name that starts with `ok`. */
   createBooking(user, slot, { players, shareCount, applyBalance }) {
-    const { room, startsAt, pricePerPlayerCents } = this.slots[slot];
-    const isOverlapping = (booking) =>
-      this.slots[booking.slot].room === room &&
-      Math.abs(this.slots[booking.slot].startsAt - startsAt) < HOUR_MS;
+    const { startsAt, pricePerPlayerCents } = this.slots[slot];
     const listOwnHolds = () =>
       this.listBookings('pending_payment').filter(({ booker }) => booker === user);
     const heldBooking = listOwnHolds().find(
@@ -26,7 +23,7 @@ export class BookingModel {
     const affectedBookings = this.listBookings('pending_payment').filter((booking) =>
       booking.booker === user
         ? booking === heldBooking || this.isOverdue(booking)
-        : isOverlapping(booking) && booking.holdUntil <= this.currentTime,
+        : this.isOverdueHoldOn(booking, slot),
     );
     for (const booking of affectedBookings) this.recordCharges(booking);
     const expireAffectedBookings = () =>
@@ -38,19 +35,12 @@ export class BookingModel {
       return 'ok_resumed';
     }
 
-    const isActive = ({ status, holdUntil }) =>
-      status === 'confirmed' || (status === 'pending_payment' && holdUntil > this.currentTime);
-    if (
-      startsAt < this.currentTime + 10 * MINUTE_MS ||
-      this.bookings.filter(isActive).some(isOverlapping)
-    ) {
-      return 'slot_unavailable';
-    }
+    if (!this.isSlotOpen(slot)) return 'slot_unavailable';
     const holdUntil = shareCount
       ? Math.min(this.currentTime + 24 * HOUR_MS, startsAt - 6 * HOUR_MS)
       : this.currentTime + 10 * MINUTE_MS;
     if (shareCount && holdUntil < this.currentTime + 30 * MINUTE_MS) return 'split_unavailable';
-    const ownHolds = listOwnHolds().filter(isActive);
+    const ownHolds = listOwnHolds().filter((booking) => this.isActive(booking));
     if (ownHolds.length >= 3) return 'too_many_pending_bookings';
 
     const totalCents = pricePerPlayerCents * players;
@@ -116,11 +106,26 @@ export class BookingModel {
     this.expireBooking(booking);
     const { status } = booking;
     if (status === 'confirmed') this.recordCharges(booking);
-    const isPastCutoff = this.currentTime > this.slots[booking.slot].startsAt - 24 * HOUR_MS;
-    if (status === 'expired' || (status === 'confirmed' && isPastCutoff))
+    if (status === 'expired' || (status === 'confirmed' && this.isPastCutoff(booking)))
       return 'cancellation_not_allowed';
     if (status !== 'cancelled') this.closeBooking(booking, 'cancelled');
     return `ok_${status}`;
+  }
+
+  rescheduleBooking(booking, slot) {
+    this.expireBooking(booking);
+    if (booking.status !== 'confirmed' || this.isPastCutoff(booking))
+      return 'reschedule_not_allowed';
+    if (this.slots[slot].room !== this.slots[booking.slot].room) return 'invalid_input';
+    if (slot === booking.slot) return 'slot_unchanged';
+    if (!this.isSlotOpen(slot, booking)) return 'slot_unavailable';
+
+    const overdueHolds = this.bookings.filter((hold) => this.isOverdueHoldOn(hold, slot));
+    for (const hold of overdueHolds) this.recordCharges(hold);
+    if (!this.isSlotOpen(slot, booking)) return 'slot_unavailable';
+    for (const hold of overdueHolds) this.expireBooking(hold);
+    booking.slot = slot;
+    return overdueHolds.length > 0 ? 'ok_hold_expired' : 'ok';
   }
 
   runJobs() {
@@ -164,6 +169,37 @@ export class BookingModel {
 
   listBookings(status) {
     return this.bookings.filter((booking) => booking.status === status);
+  }
+
+  isActive({ status, holdUntil }) {
+    return status === 'confirmed' || (status === 'pending_payment' && holdUntil > this.currentTime);
+  }
+
+  isOverlapping(booking, slot) {
+    const [first, second] = [this.slots[booking.slot], this.slots[slot]];
+    return first.room === second.room && Math.abs(first.startsAt - second.startsAt) < HOUR_MS;
+  }
+
+  isOverdueHoldOn(booking, slot) {
+    return (
+      booking.status === 'pending_payment' &&
+      !this.isActive(booking) &&
+      this.isOverlapping(booking, slot)
+    );
+  }
+
+  isSlotOpen(slot, ignoredBooking = undefined) {
+    return (
+      this.slots[slot].startsAt >= this.currentTime + 10 * MINUTE_MS &&
+      !this.bookings.some(
+        (booking) =>
+          booking !== ignoredBooking && this.isActive(booking) && this.isOverlapping(booking, slot),
+      )
+    );
+  }
+
+  isPastCutoff({ slot }) {
+    return this.currentTime > this.slots[slot].startsAt - 24 * HOUR_MS;
   }
 
   findShare({ shares }, user) {

@@ -7,6 +7,7 @@ import {
   expectIntegrity,
   fetchBooking,
   requestBooking,
+  requestReschedule,
   requestSharePayment,
   sendPaymentWebhook,
 } from '../../support/bookings';
@@ -18,6 +19,8 @@ const selectState = definePreparedQuery(
      (SELECT count(*) FROM payments) AS payment_count,
      (SELECT coalesce(json_object_agg(bookings.id, json_build_object(
          'status', bookings.status,
+         'slotId', bookings.slot_id,
+         'startsAt', extract(epoch FROM bookings.starts_at) * 1000,
          'groupStatus', booking_groups.status,
          'payers', ARRAY(SELECT array_position($1, user_id) - 1 FROM shares
            WHERE group_id = booking_groups.id AND paid_at IS NOT NULL ORDER BY share_index))), '{}')
@@ -35,7 +38,7 @@ function getExpectedBookingState({ status, isGroup, shares }) {
   };
 }
 
-async function expectModelState(model, { server, users }) {
+async function expectModelState(model, { server, users, slots }) {
   const [state] = await selectState(
     server.database,
     users.map(({ id }) => id),
@@ -44,7 +47,14 @@ async function expectModelState(model, { server, users }) {
     balances: model.balances,
     paymentCount: model.payments.length,
     bookings: Object.fromEntries(
-      model.bookings.map((booking) => [booking.id, getExpectedBookingState(booking)]),
+      model.bookings.map((booking) => [
+        booking.id,
+        {
+          ...getExpectedBookingState(booking),
+          slotId: slots[booking.slot].id,
+          startsAt: model.slots[booking.slot].startsAt,
+        },
+      ]),
     ),
   });
 }
@@ -71,6 +81,11 @@ const listBookings = (model) => model.bookings;
 const listGroups = (model) => model.bookings.filter(({ isGroup }) => isGroup);
 const listPayments = (model) => model.payments;
 const indexArbitrary = fc.nat(999);
+
+async function runReschedule(model, { users, slots }, booking, slot) {
+  const response = await requestReschedule(users[booking.booker], booking, slots[slot]);
+  return expectOutcome(model, model.rescheduleBooking(booking, slot), response);
+}
 
 /**
  * weight is the operation's relative frequency. An operation with listTargets acts on a recent
@@ -124,6 +139,24 @@ const OPERATIONS = {
     async runOperation(model, { users }, { target }) {
       const response = await users[target.booker].api.post(`/bookings/${target.id}/cancel`);
       return expectOutcome(model, model.cancelBooking(target), response);
+    },
+  },
+  rescheduleAnyBooking: {
+    weight: 1,
+    listTargets: listBookings,
+    inputs: { slotIndex: indexArbitrary },
+    runOperation: (model, system, { target, slotIndex }) =>
+      runReschedule(model, system, target, slotIndex % model.slots.length),
+  },
+  rescheduleConfirmedBooking: {
+    weight: 2,
+    listTargets: (model) => model.listBookings('confirmed'),
+    inputs: { slotIndex: indexArbitrary },
+    runOperation(model, system, { target, slotIndex }) {
+      const roomSlots = [...model.slots.keys()].filter(
+        (slot) => model.slots[slot].room === model.slots[target.slot].room,
+      );
+      return runReschedule(model, system, target, roomSlots[slotIndex % roomSlots.length]);
     },
   },
   readBooking: {

@@ -2,7 +2,7 @@ import type { AppDependencies } from '../../../dependencies';
 import { createJobHandler, CRON_EVERY_MINUTE } from '../../../jobs/job';
 import type { Feature } from '../../Feature';
 import { announceCancellationJob, announceConfirmationJob } from '../jobs';
-import { announceConfirmation } from './announceConfirmation';
+import { enqueueTicketMails } from './enqueueTicketMails';
 import { registerTicketRoutes } from './routes';
 import { sendReminders } from './sendReminders';
 import { sendTicketMail, sendTicketMailJob } from './sendTicketMail';
@@ -12,8 +12,10 @@ export function createTicketsFeature(dependencies: AppDependencies): Feature {
   return {
     registerRoutes: (server) => registerTicketRoutes(server, dependencies),
     jobHandlers: [
-      createJobHandler(announceConfirmationJob, ({ bookingId }) =>
-        announceConfirmation(dependencies.database, bookingId),
+      createJobHandler(announceConfirmationJob, (payload) =>
+        dependencies.database
+          .transaction()
+          .execute((transaction) => enqueueTicketMails(transaction, payload)),
       ),
       createJobHandler(announceCancellationJob, ({ bookingId }) =>
         sendVenueMail(dependencies, { bookingId, event: 'cancelled' }),

@@ -27,3 +27,11 @@ export function listBookingDetails(ticket: Ticket, language: Language): MailDeta
     { label: labels.venue, value: ticket.venueName },
   ];
 }
+
+/** True if a later reschedule, which has its own mails, restored previousStartsAt. */
+export function isRescheduleReverted(
+  ticket: Ticket,
+  previousStartsAt: string | undefined,
+): boolean {
+  return ticket.startsAt.toISOString() === previousStartsAt;
+}

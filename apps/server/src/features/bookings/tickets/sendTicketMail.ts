@@ -2,6 +2,7 @@ import {
   calculateCancellationDeadline,
   canCancelBooking,
   idSchema,
+  instantSchema,
   isBookingPaid,
   type Language,
 } from '@escape-room/contract';
@@ -13,11 +14,15 @@ import type { Dependencies } from '../../../dependencies';
 import { defineJob } from '../../../jobs/job';
 import { renderMail } from '../../../mail/renderMail';
 import { findRecipient } from '../../users/queries';
-import { formatMailSubject, listBookingDetails } from './mailDetails';
+import { formatMailSubject, isRescheduleReverted, listBookingDetails } from './mailDetails';
 import { getTicket, type Ticket } from './queries';
 import { getTicketPdf } from './ticketPdf';
 
-const payloadSchema = z.object({ bookingId: idSchema, userId: idSchema });
+const payloadSchema = z.object({
+  bookingId: idSchema,
+  userId: idSchema,
+  previousStartsAt: instantSchema.optional(),
+});
 export const sendTicketMailJob = defineJob('send_ticket_mail', payloadSchema);
 
 function formatCancellationTerms(ticket: Ticket, language: Language, currentTime: Date): string {
@@ -34,24 +39,31 @@ export async function sendTicketMail(
   dependencies: Dependencies<
     'database' | 'clock' | 'config' | 'mailSender' | 'fileStorage' | 'logger'
   >,
-  { bookingId, userId }: z.infer<typeof payloadSchema>,
+  { bookingId, userId, previousStartsAt }: z.infer<typeof payloadSchema>,
 ): Promise<void> {
   const { database, clock, config, mailSender } = dependencies;
   const ticket = await getTicket(database, bookingId);
   const recipient = await findRecipient(database, userId);
   // A delayed job must not deliver the ticket of a booking that has since been cancelled.
   if (!recipient || !isBookingPaid(ticket.status)) return;
+  if (isRescheduleReverted(ticket, previousStartsAt)) return;
 
   const { language } = recipient;
   const text = ticketText[language].mail;
+  const heading = previousStartsAt ? text.rescheduleHeading : text.heading;
+  const introduction = previousStartsAt
+    ? text.formatRescheduleIntroduction(
+        formatDateTime(previousStartsAt, ticket.timeZone, language, 'longDateTime'),
+      )
+    : text.introduction;
   await mailSender.sendMail({
     to: recipient.email,
     attachments: [await getTicketPdf(dependencies, ticket, language)],
     ...renderMail({
       language,
-      subject: formatMailSubject(text.heading, ticket, language),
-      heading: text.heading,
-      paragraphs: [text.introduction],
+      subject: formatMailSubject(heading, ticket, language),
+      heading,
+      paragraphs: [introduction],
       details: [
         ...listBookingDetails(ticket, language),
         { label: ticketText[language].labels.address, value: ticket.address },
