@@ -7,6 +7,10 @@ import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 const wasmPath = createRequire(import.meta.url).resolve('zxing-wasm/reader/zxing_reader.wasm');
 prepareZXingModule({ overrides: { wasmBinary: await readFile(wasmPath) } });
 
+export async function readQrCode(imageBytes) {
+  return (await readBarcodes(imageBytes, { formats: ['QRCode'] }))[0];
+}
+
 /**
  * Extracts the first page's text, and decodes its QR code from the rendered pixels. `boxes` has the
  * bounds of the code and of each text run, in points from the top left corner.
@@ -17,7 +21,7 @@ export async function parsePdf(pdfBytes) {
   const viewport = page.getViewport({ scale: 1 });
   const { canvas } = pdf.canvasFactory.create(viewport.width, viewport.height);
   await page.render({ canvas, viewport }).promise;
-  const [qrCode] = await readBarcodes(canvas.toBuffer('image/png'), { formats: ['QRCode'] });
+  const qrCode = await readQrCode(canvas.toBuffer('image/png'));
   const { topLeft, bottomRight } = qrCode.position;
 
   const textItems = (await page.getTextContent()).items.filter((item) => item.str.trim());

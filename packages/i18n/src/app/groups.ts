@@ -41,6 +41,10 @@ const en = {
       title: 'Others are paying every remaining share',
       message: "If someone doesn't finish, their share opens up here in a few minutes.",
     },
+    reserved: {
+      title: "Only the organiser's share is left",
+      message: 'Every other share is paid, so there is nothing for you to pay.',
+    },
     funded: {
       title: 'This group is fully paid',
       message: 'There are no shares left. Ask the organiser for the ticket.',
@@ -107,6 +111,10 @@ const es: Translations<typeof en> = {
     allClaimed: {
       title: 'Otras personas están pagando las partes que quedan',
       message: 'Si alguien no termina, su parte se libera acá en unos minutos.',
+    },
+    reserved: {
+      title: 'Solo falta la parte de quien organiza',
+      message: 'Las demás ya están pagas, así que no tenés nada que pagar.',
     },
     funded: {
       title: 'Este grupo ya pagó todo',

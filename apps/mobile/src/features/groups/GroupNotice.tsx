@@ -6,13 +6,16 @@ const TONE_BY_NOTICE = {
   paid: 'success',
   confirmed: 'success',
   allClaimed: 'accent',
+  reserved: 'neutral',
   funded: 'neutral',
   closed: 'neutral',
   cancelled: 'neutral',
   expired: 'neutral',
 } as const;
 
-export function GroupNotice({ notice }: { notice: keyof typeof TONE_BY_NOTICE }): ReactElement {
+export type Notice = keyof typeof TONE_BY_NOTICE;
+
+export function GroupNotice({ notice }: { notice: Notice }): ReactElement {
   const { t } = useTranslation();
   return (
     <Banner

@@ -24,7 +24,7 @@ import { Screen } from '../../ui/Screen';
 import { spacing } from '../../ui/theme';
 import { CancelGroupButton } from './CancelGroupButton';
 import { getParticipation } from './getParticipation';
-import { GroupNotice } from './GroupNotice';
+import { GroupNotice, type Notice } from './GroupNotice';
 import { GroupProgress } from './GroupProgress';
 import { PayShareButton } from './PayShareButton';
 import { RemindButton } from './RemindButton';
@@ -54,7 +54,7 @@ function GroupPayment({
   const { bookingId, slotId, room, venue, startsAt, players } = group;
   const ownShare = findUserShare(group, userId);
   const status = getGroupStatus(group, currentTime);
-  const participation = getParticipation(group, ownShare, currentTime);
+  const participation = getParticipation(group, userId, currentTime);
   const isOrganiser = group.organiserId === userId;
   const isPayable = participation === 'payable';
 
@@ -89,10 +89,10 @@ function GroupPayment({
     );
   }
 
-  function findNotice(): 'cancelled' | 'expired' | 'confirmed' | 'funded' | 'allClaimed' | null {
+  function findNotice(): Notice | null {
     if (status === 'failed') return group.bookingStatus === 'cancelled' ? 'cancelled' : 'expired';
     if (status === 'funded') return participation === 'paid' ? 'confirmed' : 'funded';
-    return participation === 'allClaimed' ? participation : null;
+    return isPayable || participation === 'paid' ? null : participation;
   }
 
   const notice = findNotice();

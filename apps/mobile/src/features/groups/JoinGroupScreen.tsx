@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useGroupQuery, useInviteQuery, useMembershipQuery } from '../../api/groups';
 import { useServerTime } from '../../api/serverTime';
 import { BookingTerms } from '../../components/booking/BookingTerms';
-import { findUserShare } from '../../components/booking/currentStatus';
 import { GamePlaceholder } from '../../components/booking/GamePlaceholder';
 import { useBookingOpener } from '../../components/booking/useBookingOpener';
 import { OfflineBanner } from '../../components/OfflineBanner';
@@ -72,7 +71,7 @@ function JoinGroup({ token }: { token: string }): ReactElement {
     );
   }
 
-  const participation = getParticipation(invite, findUserShare(group, userId), currentTime);
+  const participation = getParticipation(invite, userId, currentTime);
 
   function renderMainAction(): ReactElement {
     if (participation === 'payable') return <PayShareButton sharePayment={sharePayment} />;
