@@ -16,6 +16,7 @@ export function createErrorReply(code, fieldErrors = undefined) {
 /**
  * Starts an HTTP server for each test of the calling file. A route is a string such as `GET /me`.
  * `setReplies(route, ...replies)` queues `{status?, headers?, body?}` values; the last one repeats.
+ * A route with a query string matches only that URL.
  */
 export function setUpFakeApiServer() {
   let server;
@@ -31,9 +32,8 @@ export function setUpFakeApiServer() {
     const { method, url, headers } = request;
     const route = `${method} ${url.split('?')[0]}`;
     requests.push({ route, url, headers, body: JSON.parse((await readText(request)) || 'null') });
-    const replies = repliesByRoute.get(route) ?? [
-      method === 'GET' ? createErrorReply('not_found') : {},
-    ];
+    const replies = repliesByRoute.get(`${method} ${url}`) ??
+      repliesByRoute.get(route) ?? [method === 'GET' ? createErrorReply('not_found') : {}];
     const reply = replies.length > 1 ? replies.shift() : replies[0];
     if (reply === DROPPED_REPLY) return response.destroy();
     response.writeHead(reply.status ?? (reply.body ? 200 : 204), reply.headers);

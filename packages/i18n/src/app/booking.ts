@@ -52,7 +52,7 @@ const es: Translations<typeof en> = {
   payWithoutBalance: 'Pagar sin usar mi saldo',
   payBy: 'Vence el {{deadline}}',
   timeLeft: '{{countdown}} para pagar',
-  paidShares: '{{paidShareCount}}/{{shareCount}} pagas',
+  paidShares: '{{paidShareCount}}/{{shareCount}} pagos',
   refunded: 'Devolvimos {{amount}} a tu saldo.',
   offline: 'Conectate a internet para reservar o pagar.',
   you: 'Vos',

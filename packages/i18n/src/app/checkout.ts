@@ -12,6 +12,7 @@ const en = {
   confirm: 'Confirm · {{amount}}',
   confirmWithBalance: 'Confirm · {{amount}} from balance',
   priceChanged: 'The price has changed. The new total is {{amount}}.',
+  alreadyBooked: 'This time is already yours.',
   alreadyHeld: 'This time is already on hold for you. Pick up where you left off.',
   splitRestrictions: {
     tooLate: "It's too close to the game to split: your friends wouldn't have time to pay.",
@@ -26,7 +27,7 @@ const en = {
 
 const es: Translations<typeof en> = {
   title: 'Reservar',
-  pricePerPlayer: '{{amount}} por persona',
+  pricePerPlayer: '{{amount}} c/u',
   paymentMode: 'Cómo pagar',
   payAll: 'Pagar todo',
   split: 'Dividir en grupo',
@@ -36,6 +37,7 @@ const es: Translations<typeof en> = {
   confirm: 'Confirmar · {{amount}}',
   confirmWithBalance: 'Confirmar · {{amount}} de tu saldo',
   priceChanged: 'El precio cambió. El nuevo total es {{amount}}.',
+  alreadyBooked: 'Este horario ya es tuyo.',
   alreadyHeld: 'Ya te estamos guardando este horario. Seguí desde donde dejaste.',
   splitRestrictions: {
     tooLate: 'Falta muy poco para el juego como para dividir: tu grupo no llegaría a pagar.',

@@ -13,7 +13,7 @@ const en = {
   inviteText:
     "Let's play {{roomName}} on {{startsAt}}! Your share is {{amount}}. Pay it here by {{deadline}}:",
   viewTicket: 'View ticket',
-  bookWithPayAll: 'Book this time with Pay all',
+  bookWithPayAll: 'Book this time with “Pay all”',
   remind: 'Remind',
   nextReminder: 'You can send another reminder at {{time}}.',
   reminderResults: {
@@ -87,7 +87,7 @@ const es: Translations<typeof en> = {
   inviteText:
     '¡Vamos a jugar {{roomName}} el {{startsAt}}! Tu parte es {{amount}}. Pagala acá antes del {{deadline}}:',
   viewTicket: 'Ver entrada',
-  bookWithPayAll: 'Reservar este horario y pagar todo',
+  bookWithPayAll: 'Reservar y pagar todo',
   remind: 'Enviar recordatorio',
   nextReminder: 'Podés enviar otro recordatorio a las {{time}}.',
   reminderResults: {

@@ -46,7 +46,7 @@ export function BookingTerms({
     useServerTime(),
   );
   const cancellationText = t(`booking.terms.${isBooker ? 'bookerCancels' : 'organiserCancels'}`, {
-    deadline: formatDateTime(cancellationDeadline, timeZone, language, 'shortDateTime'),
+    deadline: formatDateTime(cancellationDeadline, timeZone, language, 'longDateTime'),
   });
 
   return (
@@ -55,7 +55,7 @@ export function BookingTerms({
         <Term
           icon={Timer}
           text={t('booking.terms.groupDeadline', {
-            deadline: formatDateTime(groupDeadline, timeZone, language, 'shortDateTime'),
+            deadline: formatDateTime(groupDeadline, timeZone, language, 'longDateTime'),
           })}
         />
       )}

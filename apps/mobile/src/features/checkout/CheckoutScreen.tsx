@@ -28,25 +28,24 @@ export function CheckoutScreen({ route, navigation }: MainScreenProps<'Checkout'
   const creation = useCreateBooking();
 
   const isSubmitting = creation.isPending || creation.isSuccess;
-  const heldBooking = upcomingQuery.data?.pages
+  const ownBooking = upcomingQuery.data?.pages
     .flatMap(({ items }) => items)
     .find(
       (booking) =>
-        booking.slotId === slotId &&
-        getBookingStatus(booking, getServerTime()) === 'pending_payment',
+        booking.slotId === slotId && getBookingStatus(booking, getServerTime()) !== 'expired',
     );
 
-  function resumeBooking({ id, groupId }: Booking): void {
-    showToast(t('checkout.alreadyHeld'));
+  function resumeBooking({ id, groupId, status }: Booking): void {
+    showToast(t(status === 'pending_payment' ? 'checkout.alreadyHeld' : 'checkout.alreadyBooked'));
     if (groupId === null) navigation.replace('BookingDetail', { bookingId: id });
     else navigation.replace('GroupPayment', { groupId });
   }
 
-  const handleHeldBooking = useEffectEvent(resumeBooking);
+  const handleOwnBooking = useEffectEvent(resumeBooking);
   // A list that is being refetched can still contain a booking that was just cancelled.
-  const resumedBooking = isSubmitting || upcomingQuery.isFetching ? undefined : heldBooking;
+  const resumedBooking = isSubmitting || upcomingQuery.isFetching ? undefined : ownBooking;
   useEffect(() => {
-    if (resumedBooking) handleHeldBooking(resumedBooking);
+    if (resumedBooking) handleOwnBooking(resumedBooking);
   }, [resumedBooking]);
 
   function handleConfirm(quote: Quote): void {
@@ -78,11 +77,15 @@ export function CheckoutScreen({ route, navigation }: MainScreenProps<'Checkout'
   function renderContent(): ReactElement {
     const room = roomQuery.data;
     const slot = slotsQuery.data?.items.find(({ id }) => id === slotId);
-    const isUpToDate = slotsQuery.isSuccess && !slotsQuery.isFetching && !upcomingQuery.isFetching;
+    // After a lost reply, the slot may be taken by the player's own booking.
+    const isUpToDate =
+      slotsQuery.isSuccess &&
+      slotsQuery.isFetchedAfterMount &&
+      (creation.isError ? !upcomingQuery.isFetching : upcomingQuery.isFetchedAfterMount);
     const isUnavailable =
       creation.error?.code === 'slot_unavailable' || (isUpToDate && slot?.status !== 'open');
 
-    if (isUnavailable && !isSubmitting && !heldBooking) {
+    if (isUnavailable && !isSubmitting && !ownBooking) {
       return (
         <CheckoutSheetContent>
           <EmptyState

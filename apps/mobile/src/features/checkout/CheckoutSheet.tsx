@@ -141,7 +141,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   content: {
     flexGrow: 1,
-    gap: spacing.sm,
+    gap: spacing.md,
     paddingHorizontal: SCREEN_GUTTER,
     paddingBottom: spacing.lg,
   },

@@ -24,7 +24,7 @@ export function ShareCountStepper({
     group.deadline,
     room.venue.timeZone,
     useLanguage(),
-    'shortDateTime',
+    'longDateTime',
   );
   return (
     <Stepper

@@ -32,7 +32,7 @@ export function GroupProgress({ invite }: { invite: Invite }): ReactElement {
       {isOpen && (
         <Text variant="small" color="textMuted">
           {t('booking.payBy', {
-            deadline: formatDateTime(deadline, venue.timeZone, language, 'shortDateTime'),
+            deadline: formatDateTime(deadline, venue.timeZone, language, 'longDateTime'),
           })}
         </Text>
       )}
@@ -47,6 +47,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: spacing.sm,
+    gap: spacing.xs,
   },
 });

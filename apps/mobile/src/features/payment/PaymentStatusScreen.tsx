@@ -1,6 +1,6 @@
 import { formatMoney } from '@escape-room/i18n';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBookingInvalidation } from '../../api/bookingInvalidation';
 import { useBookingQuery } from '../../api/bookings';
@@ -34,6 +34,7 @@ function PaymentStatus({ paymentId }: { paymentId: string }): ReactElement {
   const isFocused = useIsFocused();
   const currentTime = useServerTime();
   const [checkoutState, setCheckoutState] = useCheckoutState(paymentId);
+  const [launchCount, setLaunchCount] = useState(0);
   const { isPolling, restartPolling } = usePollingPeriod();
   const paymentQuery = usePaymentQuery(paymentId, isPolling);
   const payment = paymentQuery.data;
@@ -44,7 +45,16 @@ function PaymentStatus({ paymentId }: { paymentId: string }): ReactElement {
   const booking = bookingQuery.data;
   const group = groupQuery.data;
   const stage =
-    payment && getPaymentStage({ payment, booking, group, checkoutState, isPolling, currentTime });
+    payment &&
+    getPaymentStage({
+      payment,
+      booking,
+      // A group restored from storage can predate this payment's claim.
+      group: groupQuery.isFetchedAfterMount ? group : undefined,
+      checkoutState,
+      isPolling,
+      currentTime,
+    });
 
   // Reading a payment can settle it, so even the first response can outdate the other queries.
   useBookingInvalidation(payment?.status ?? 'pending');
@@ -66,6 +76,12 @@ function PaymentStatus({ paymentId }: { paymentId: string }): ReactElement {
   function checkPayment(): Promise<unknown> {
     restartPolling();
     return Promise.all([paymentQuery.refetch(), gameQuery.refetch()]);
+  }
+
+  function openCheckout(): void {
+    // Remounts CheckoutView, which reports nothing if the browser's navigation was interrupted.
+    setLaunchCount(launchCount + 1);
+    setCheckoutState('open');
   }
 
   function handleCheckoutClose(): void {
@@ -94,7 +110,7 @@ function PaymentStatus({ paymentId }: { paymentId: string }): ReactElement {
         <PayButton
           variant={stage === 'amountChanged' ? 'primary' : 'secondary'}
           label={t('payment.openCheckout', { amount: formatMoney(amountCents, language) })}
-          onPress={() => setCheckoutState('open')}
+          onPress={openCheckout}
         />
       )}
     </>
@@ -112,6 +128,7 @@ function PaymentStatus({ paymentId }: { paymentId: string }): ReactElement {
       </PaymentStageMessage>
       {isPayable && checkoutState === 'open' && checkoutUrl !== null && (
         <CheckoutView
+          key={launchCount}
           paymentId={paymentId}
           amountCents={amountCents}
           checkoutUrl={checkoutUrl}

@@ -101,7 +101,7 @@ export function BookingDetailScreen({
       {finishPhotoUpdatedAt !== null && (
         <FinishPhoto booking={booking} updatedAt={finishPhotoUpdatedAt} />
       )}
-      <Ticket booking={booking} status={status} />
+      <Ticket booking={booking} currentTime={currentTime} />
       {isBookingPaid(status) && <PdfActions booking={booking} />}
       <GameSection booking={booking} />
       <PaymentSection booking={booking} />

@@ -27,12 +27,7 @@ export function CancellationSection({
   const isCancellable = canCancelBooking(status, new Date(cancellationDeadline), currentTime);
 
   function getExplanation(): string {
-    const deadline = formatDateTime(
-      cancellationDeadline,
-      venue.timeZone,
-      language,
-      'shortDateTime',
-    );
+    const deadline = formatDateTime(cancellationDeadline, venue.timeZone, language, 'longDateTime');
     if (!isCancellable) return t('tickets.cancellation.tooLate', { deadline });
     if (!isBooker) return t('tickets.cancellation.organiserOnly');
     if (status === 'pending_payment') return t('tickets.cancellation.unpaid');

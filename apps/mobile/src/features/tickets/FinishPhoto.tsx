@@ -27,12 +27,9 @@ function UncroppedPhoto({ uri }: { uri: string }): ReactElement {
     queryFn: () => readAspectRatio(uri),
   });
   return (
-    <Image
-      accessible
-      accessibilityLabel={t('tickets.finishPhoto')}
-      source={{ uri }}
-      style={[styles.photo, { aspectRatio }]}
-    />
+    <View accessible role="img" aria-label={t('tickets.finishPhoto')}>
+      <Image source={{ uri }} style={[styles.photo, { aspectRatio }]} />
+    </View>
   );
 }
 

@@ -1,9 +1,10 @@
-import { isBookingPaid, type Booking, type BookingStatus } from '@escape-room/contract';
+import { isBookingPaid, type Booking } from '@escape-room/contract';
 import { formatDateTime } from '@escape-room/i18n';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { CountdownBadge } from '../../components/booking/CountdownBadge';
+import { getBookingStatus } from '../../components/booking/currentStatus';
+import { formatCountdown } from '../../components/booking/formatCountdown';
 import { RoomPhoto } from '../../components/RoomPhoto';
 import { useLanguage } from '../../i18n/useLanguage';
 import { Text } from '../../ui/Text';
@@ -29,14 +30,15 @@ function TicketField({ label, value }: { label: string; value: string | number }
 
 export function Ticket({
   booking,
-  status,
+  currentTime,
 }: {
   booking: Booking;
-  status: BookingStatus;
+  currentTime: Date;
 }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const { room, venue, startsAt, code, qrPayload, holdUntil } = booking;
+  const status = getBookingStatus(booking, currentTime);
   const isPending = status === 'pending_payment';
 
   const header = (
@@ -44,7 +46,7 @@ export function Ticket({
       <View style={styles.room}>
         <RoomPhoto url={room.thumbnailUrl} style={styles.photo} />
         <View style={styles.roomText}>
-          <Text role="heading" aria-level={2} variant="title" isUppercase numberOfLines={3}>
+          <Text role="heading" aria-level={2} variant="title" isUppercase numberOfLines={2}>
             {room.name}
           </Text>
           <Text variant="small" color="textMuted" numberOfLines={1}>
@@ -71,6 +73,11 @@ export function Ticket({
       {qrPayload !== null && status !== 'completed' && (
         <QrCode payload={qrPayload} accessibilityLabel={t('tickets.qrCode', { code })} />
       )}
+      {isPending && holdUntil !== null && (
+        <Text role="timer" variant="display" align="center" isTabular>
+          {t('booking.timeLeft', { countdown: formatCountdown(holdUntil, currentTime) })}
+        </Text>
+      )}
       <View style={styles.status}>
         {(isBookingPaid(status) || status === 'cancelled') && (
           <Text selectable variant="display" style={styles.code}>
@@ -80,7 +87,6 @@ export function Ticket({
         <View>
           <BookingStatusBadge status={status} />
         </View>
-        {isPending && holdUntil !== null && <CountdownBadge endsAt={holdUntil} />}
       </View>
       <Text variant="small" color="textMuted" align="center">
         {t(
