@@ -1,4 +1,4 @@
-import type { Language } from '@escape-room/contract';
+import { COUNTRY_CONFIG, LAUNCH_COUNTRY, type Language } from '@escape-room/contract';
 import { formatDateTime } from '@escape-room/i18n';
 import { withdrawalText } from '@escape-room/i18n/server/withdrawal';
 import type { Selectable } from 'kysely';
@@ -6,11 +6,11 @@ import type { Database } from '../../database/connection';
 import type { WithdrawalRequests } from '../../database/schema';
 import type { Dependencies } from '../../dependencies';
 import { enqueueJob } from '../../jobs/job';
+import { OPERATOR_LANGUAGE } from '../../mail/operatorLanguage';
 import { renderMail } from '../../mail/renderMail';
 import { formatRequestCode, mailWithdrawalReceiptJob } from './withdrawalRequests';
 
-const OPERATOR_LANGUAGE: Language = 'es';
-const OPERATOR_TIME_ZONE = 'America/Argentina/Buenos_Aires';
+const OPERATOR_TIME_ZONE = COUNTRY_CONFIG[LAUNCH_COUNTRY].timeZone;
 
 type MailDependencies = Dependencies<'database' | 'config' | 'mailSender'>;
 type WithdrawalRequest = Selectable<WithdrawalRequests>;

@@ -1,15 +1,10 @@
-import {
-  COUNTRY_CONFIG,
-  HOUR_MS,
-  idSchema,
-  LAUNCH_COUNTRY,
-  resolveLanguage,
-} from '@escape-room/contract';
+import { HOUR_MS, idSchema } from '@escape-room/contract';
 import { reviewReportText } from '@escape-room/i18n/server/reviewReport';
 import * as z from 'zod';
 import type { Dependencies } from '../../dependencies';
 import { consumeRateLimit, type RateLimit } from '../../http/rateLimiter';
 import { defineJob, enqueueJob } from '../../jobs/job';
+import { OPERATOR_LANGUAGE } from '../../mail/operatorLanguage';
 import { renderMail } from '../../mail/renderMail';
 import { getOtherAuthorId } from './getOtherAuthorId';
 
@@ -18,7 +13,6 @@ const REPORT_LIMIT: RateLimit = {
   maxCount: 20,
   windowMs: HOUR_MS,
 };
-const OPERATOR_LANGUAGE = resolveLanguage(COUNTRY_CONFIG[LAUNCH_COUNTRY].locale);
 
 export const sendReviewReportJob = defineJob(
   'send_review_report',
