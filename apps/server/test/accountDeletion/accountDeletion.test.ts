@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { HOUR_MS } from '@escape-room/contract';
 import { afterAll, afterEach, describe, expect, it, vi } from 'vitest';
 import { cancelBookingByCode } from '../../src/features/bookings/cancelBookingByCode';
+import { payShare } from '../../src/features/bookings/groups/payShare';
 import { grantGameMaster } from '../../src/features/checkIns/gameMasterPermissions';
 import { adjustBalance } from '../../src/features/ledger/adjustBalance';
 import { createSessionClient, signIn, signUp } from '../support/accounts';
@@ -183,6 +184,17 @@ describe('DELETE /me', () => {
     expect(await fetchGroup(other.user, other.group)).toMatchObject({
       availableShareCount: 1,
       unpaidMemberCount: 0,
+    });
+  });
+
+  it('refuses a share payment that was authenticated before it', async () => {
+    const { group } = await createPendingBooking(server, { shareCount: 2 });
+    const user = await createTestUser(server);
+    await deleteAccount(user);
+
+    const request = { userId: user.id, key: randomUUID(), requestHash: '' };
+    await expect(payShare(server, request, group.inviteToken, true)).rejects.toMatchObject({
+      code: 'unauthorized',
     });
   });
 

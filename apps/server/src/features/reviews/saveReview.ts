@@ -2,7 +2,7 @@ import { addMilliseconds, REVIEW_EDIT_PERIOD_MS, type OwnReview } from '@escape-
 import type { Dependencies } from '../../dependencies';
 import { ApiError, createNotFoundError } from '../../http/ApiError';
 import { lockBooking } from '../bookings/lockBookings';
-import { selectActiveUsers } from '../users/queries';
+import { assertUserActive } from '../users/queries';
 import { updateRoomReviews } from './updateRoomReviews';
 
 export async function saveReview(
@@ -22,12 +22,7 @@ export async function saveReview(
     const { status } = await lockBooking(transaction, bookingId);
 
     // A review that committed after the deletion request could be missed by the erasure job.
-    await selectActiveUsers(transaction)
-      .select('id')
-      .where('id', '=', userId)
-      .executeTakeFirstOrThrow(
-        () => new ApiError('unauthorized', `user ${userId} has requested deletion`),
-      );
+    await assertUserActive(transaction, userId);
     if (status !== 'completed') {
       throw new ApiError(
         'booking_not_completed',

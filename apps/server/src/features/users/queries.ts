@@ -3,6 +3,7 @@ import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../database/connection';
 import type { DB, Users } from '../../database/schema';
 import type { Dependencies } from '../../dependencies';
+import { ApiError } from '../../http/ApiError';
 
 export type UserRow = Selectable<Users>;
 
@@ -13,6 +14,16 @@ interface Recipient extends Pick<User, 'email' | 'contactChannel'> {
 /** Excludes users who have requested deletion. */
 export function selectActiveUsers(database: Database): SelectQueryBuilder<DB, 'users', object> {
   return database.selectFrom('users').where('deletionRequestedAt', 'is', null);
+}
+
+/** Refuses a request that was authenticated before the user requested deletion. */
+export async function assertUserActive(database: Database, userId: string): Promise<void> {
+  await selectActiveUsers(database)
+    .select('id')
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow(
+      () => new ApiError('unauthorized', `user ${userId} has requested deletion`),
+    );
 }
 
 export function normalizeEmail(email: string): string {

@@ -1,6 +1,7 @@
 import type { Transaction } from '../../../database/connection';
 import { definePreparedQuery } from '../../../database/preparedQuery';
 import { ApiError } from '../../../http/ApiError';
+import { assertUserActive } from '../../users/queries';
 import { isHoldActive, type LockedBooking } from '../lockBookings';
 
 /** A condition over `group_members`. It excludes the organiser, who always has a share. */
@@ -19,12 +20,14 @@ export async function listUnpaidMemberIds(
   return (await selectUnpaidMembers(transaction, groupId)).map(({ userId }) => userId);
 }
 
+/** The caller has locked the user, which orders this with a deletion request. */
 export async function addMember(
   transaction: Transaction,
   groupId: string,
   userId: string,
   currentTime: Date,
 ): Promise<void> {
+  await assertUserActive(transaction, userId);
   await transaction
     .insertInto('groupMembers')
     .values({ groupId, userId, joinedAt: currentTime })
