@@ -310,6 +310,15 @@ export const ROUTE_CASES = {
   ],
   'GET /bookings/:id': [OWNER_ONLY, buildBookingRequest(createConfirmedBooking)],
   'POST /bookings/:id/cancel': [OWNER_ONLY, buildBookingRequest(createConfirmedBooking)],
+  'POST /bookings/:id/reschedule': [
+    OWNER_ONLY,
+    async (server) => {
+      const { user, booking, slot } = await createConfirmedBooking(server);
+      const startsAt = addMilliseconds(slot.startsAt, 2 * HOUR_MS);
+      const { id: slotId } = await createTestSlot(server, { room: slot.room, startsAt });
+      return { caller: user, params: { id: booking.id }, body: { slotId } };
+    },
+  ],
   'POST /bookings/:id/payments': [
     OWNER_ONLY,
     buildBookingRequest(createPendingBooking, { headers: createKeyHeader() }),
