@@ -28,7 +28,7 @@ export interface AppDependencies {
   clock: Clock;
   paymentProvider: PaymentProvider;
   googleIdentity: GoogleIdentity | null;
-  pushSender: PushSender | null;
+  pushSender: PushSender;
   mailSender: MailSender;
   fileStorage: FileStorage;
 }

@@ -52,23 +52,23 @@ await runCommand(async () => {
         webClientId: google.GOOGLE_WEB_CLIENT_ID,
         jwksUrl: google.GOOGLE_JWKS_URL,
       }),
-    pushSender: combinePushSenders({
-      android:
+    pushSender: combinePushSenders(
+      [
         fcm &&
-        createFcmPushSender({
-          apiUrl: fcm.FCM_API_URL,
-          serviceAccount: fcm.FCM_SERVICE_ACCOUNT_FILE,
-        }),
-      ios:
+          createFcmPushSender({
+            apiUrl: fcm.FCM_API_URL,
+            serviceAccount: fcm.FCM_SERVICE_ACCOUNT_FILE,
+          }),
         apns &&
-        createApnsPushSender({
-          apiUrl: apns.APNS_API_URL,
-          bundleId: PHONE_APP_ID,
-          teamId: apns.APPLE_TEAM_ID,
-          keyId: apns.APNS_KEY_ID,
-          privateKey: apns.APNS_KEY_FILE,
-        }),
-    }),
+          createApnsPushSender({
+            apiUrl: apns.APNS_API_URL,
+            bundleId: PHONE_APP_ID,
+            teamId: apns.APPLE_TEAM_ID,
+            keyId: apns.APNS_KEY_ID,
+            privateKey: apns.APNS_KEY_FILE,
+          }),
+      ].filter((sender) => sender !== null),
+    ),
     mailSender: createSmtpMailSender(environment.SMTP_URL, environment.MAIL_FROM),
     fileStorage: createDiskFileStorage(environment.STORAGE_DIRECTORY),
   };

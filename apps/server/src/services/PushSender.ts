@@ -13,5 +13,7 @@ export type PushResult =
   | { status: 'retryable'; reason: string; retryAfterMs?: number };
 
 export interface PushSender {
+  /** The platforms whose tokens sendPush accepts. */
+  platforms: readonly DeviceToken['platform'][];
   sendPush(deviceToken: DeviceToken, message: PushMessage): Promise<PushResult>;
 }

@@ -202,13 +202,10 @@ describe('APNs', async () => {
 });
 
 describe('combinePushSenders', () => {
-  it('returns null if no platform is configured', () => {
-    expect(combinePushSenders({ android: null, ios: null })).toBeNull();
-  });
-
   it("uses the sender of the token's platform only", async () => {
-    const android = new FakePushSender();
-    const sender = combinePushSenders({ android, ios: null });
+    const android = Object.assign(new FakePushSender(), { platforms: ['android'] });
+    const sender = combinePushSenders([android]);
+    expect(sender.platforms).toEqual(['android']);
     expect(await sender.sendPush(ANDROID_TOKEN, MESSAGE)).toEqual({ status: 'sent' });
     expect(await sender.sendPush(IOS_TOKEN, MESSAGE)).toMatchObject({ status: 'rejected' });
     expect(android.pushes).toHaveLength(1);

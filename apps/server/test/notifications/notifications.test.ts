@@ -1,18 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { createNotifications } from '../../src/features/notifications/createNotifications';
-import { createNotificationsFeature } from '../../src/features/notifications/feature';
-import { createJobRunner } from '../../src/jobs/createJobRunner';
 import { createSessionClient } from '../support/accounts';
 import { createTestUser } from '../support/factories';
+import { FakePushSender } from '../support/fakes';
 import { listJobDelaysMs, runDelayedJobs } from '../support/jobQueue';
 import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
 afterAll(() => server.close());
 beforeEach(() => {
-  server.pushSender.result = { status: 'sent' };
-  server.pushSender.pushes = [];
+  Object.assign(server.pushSender, new FakePushSender());
 });
 
 const REF_ID = randomUUID();
@@ -168,14 +166,19 @@ describe('mail', () => {
     },
   );
 
-  it('replaces push if push is not configured', async () => {
+  it.each([
+    [[], 'android', ['Your game is coming up']],
+    [['android'], 'ios', ['Your game is coming up']],
+    [['ios'], null, ['Your game is coming up']],
+    [['ios'], 'ios', []],
+  ])('with push on %j and a token of %s, is %j', async (platforms, platform, expectedSubjects) => {
+    server.pushSender.platforms = platforms;
     const user = await createTestUser(server, { contactChannel: 'push' });
-    await insertNotification(user);
-    const { jobHandlers } = createNotificationsFeature({ ...server, pushSender: null });
-    await createJobRunner(server, jobHandlers, []).drainQueue();
-    expect(server.smtpServer.listMailsTo(user.email)).toMatchObject([
-      { subject: 'Your game is coming up' },
-    ]);
+    if (platform) await registerDevice(user.api, { platform });
+    await notifyUser(user);
+    const subjects = server.smtpServer.listMailsTo(user.email).map(({ subject }) => subject);
+    expect(subjects).toEqual(expectedSubjects);
+    expect(server.pushSender.pushes).toHaveLength(1 - expectedSubjects.length);
   });
 
   it('is not sent to a push user without a device token', async () => {

@@ -58,8 +58,10 @@ export const pushDataSchema = notificationSchema
   .extend({ notificationId: idSchema });
 export type PushData = z.infer<typeof pushDataSchema>;
 
+export const DEVICE_PLATFORMS = ['android', 'ios'] as const;
+
 const deviceTokenSchema = z.object({
-  platform: z.enum(['android', 'ios']),
+  platform: z.enum(DEVICE_PLATFORMS),
   token: createTextSchema(1, 1024).regex(/^[\w:.-]+$/),
 });
 export type DeviceToken = z.infer<typeof deviceTokenSchema>;

@@ -46,6 +46,7 @@ export function createApnsPushSender({
   });
 
   return {
+    platforms: ['ios'],
     async sendPush({ token }, { title, body, data }) {
       const notification = new apn.Notification({
         topic: bundleId,

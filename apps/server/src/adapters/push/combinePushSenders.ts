@@ -1,14 +1,10 @@
-import type { DeviceToken } from '@escape-room/contract';
 import type { PushSender } from '../../services/PushSender';
 
-/** Returns null if no platform is configured. */
-export function combinePushSenders(
-  sendersByPlatform: Record<DeviceToken['platform'], PushSender | null>,
-): PushSender | null {
-  if (!Object.values(sendersByPlatform).some(Boolean)) return null;
+export function combinePushSenders(senders: PushSender[]): PushSender {
   return {
+    platforms: senders.flatMap(({ platforms }) => platforms),
     async sendPush(deviceToken, message) {
-      const sender = sendersByPlatform[deviceToken.platform];
+      const sender = senders.find(({ platforms }) => platforms.includes(deviceToken.platform));
       return sender
         ? sender.sendPush(deviceToken, message)
         : { status: 'rejected', reason: `platform ${deviceToken.platform} is not configured` };

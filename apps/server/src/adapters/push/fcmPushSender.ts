@@ -62,6 +62,7 @@ export function createFcmPushSender({
   const sendUrl = `${apiUrl}/v1/projects/${serviceAccount.project_id}/messages:send`;
 
   return {
+    platforms: ['android'],
     async sendPush({ token }, { title, body, data }) {
       const credentials = await authClient.getAccessToken().catch(() => null);
       if (!credentials?.token) {

@@ -1,3 +1,4 @@
+import { DEVICE_PLATFORMS } from '@escape-room/contract';
 import type { Dependencies } from '../../dependencies';
 import { enqueueJob } from '../../jobs/job';
 import { findRecipient } from '../users/queries';
@@ -20,9 +21,13 @@ export async function deliverNotification(
   const recipient = notification && (await findRecipient(database, notification.userId));
   if (!recipient) return;
 
-  if (recipient.contactChannel === 'push' && pushSender) {
+  if (recipient.contactChannel === 'push') {
+    const { platforms } = pushSender;
+    const installations = (await listInstallations(database, notification.userId)).filter(
+      ({ platform }) => platforms.includes(platform),
+    );
     await database.transaction().execute(async (transaction) => {
-      for (const { installationId } of await listInstallations(transaction, notification.userId)) {
+      for (const { installationId } of installations) {
         await enqueueJob(transaction, pushNotificationJob, {
           notificationId,
           installationId,
@@ -30,7 +35,8 @@ export async function deliverNotification(
         });
       }
     });
-    return;
+    // A device of an unconfigured platform can lack a token, so any unreachable user gets the mail.
+    if (installations.length > 0 || platforms.length === DEVICE_PLATFORMS.length) return;
   }
   // These kinds have their own mail, with the PDF.
   if (notification.kind === 'confirmation' || notification.kind === 'booking_rescheduled') return;

@@ -21,7 +21,7 @@ export async function pushNotification(
 ): Promise<void> {
   const { notificationId, installationId, retryCount } = attempt;
   const notification = await findNotification(database, notificationId);
-  if (!notification || !pushSender) return;
+  if (!notification) return;
   const { userId, kind, refType, refId } = notification;
   const recipient = await findRecipient(database, userId);
   // The installation can have signed out, or changed account, since the job was enqueued.
