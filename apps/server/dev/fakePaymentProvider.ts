@@ -38,7 +38,7 @@ export async function createFakePaymentProvider(
       if (rows.some(({ result }) => result === 'approved')) {
         return {
           status: 'approved',
-          charges: [{ providerChargeId: `fake-${paymentId}`, amountCents, isRefunded: false }],
+          charges: [{ providerChargeId: `fake-${paymentId}`, amountCents, refundedCents: 0 }],
         };
       }
       return { status: rows.length > 0 ? 'rejected' : 'pending', charges: [] };

@@ -17,8 +17,8 @@ export interface Checkout {
 export interface ProviderCharge {
   providerChargeId: string;
   amountCents: number;
-  /** True after a refund or chargeback at the provider. */
-  isRefunded: boolean;
+  /** The part of amountCents that the provider has returned, by refunds or a chargeback. */
+  refundedCents: number;
 }
 
 export interface ProviderPaymentStatus {

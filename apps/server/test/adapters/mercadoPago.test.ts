@@ -123,14 +123,16 @@ describe('getStatus', () => {
     for (const status of statuses) addAttempt({ status });
     const { status, charges } = await getStatus();
     expect(status).toBe(expectedStatus);
-    expect(charges.map(({ isRefunded }) => isRefunded)).toEqual(expectedRefundFlags);
+    expect(charges.map(({ refundedCents }) => refundedCents === AMOUNT_CENTS)).toEqual(
+      expectedRefundFlags,
+    );
   });
 
   it('reports a charge of another amount without approving the payment', async () => {
     const { id } = addAttempt({ transaction_amount: 3333.33 });
     expect(await getStatus()).toEqual({
       status: 'pending',
-      charges: [{ providerChargeId: String(id), amountCents: 333_333, isRefunded: false }],
+      charges: [{ providerChargeId: String(id), amountCents: 333_333, refundedCents: 0 }],
     });
   });
 
@@ -139,12 +141,17 @@ describe('getStatus', () => {
     expect(await getStatus()).toEqual({ status: 'pending', charges: [] });
   });
 
-  it('reports a partially refunded charge as refunded', async () => {
+  it('reports the amount of a partial refund', async () => {
     addAttempt({ status_detail: 'partially_refunded', transaction_amount_refunded: 1000 });
     expect(await getStatus()).toMatchObject({
       status: 'refunded',
-      charges: [{ amountCents: AMOUNT_CENTS, isRefunded: true }],
+      charges: [{ amountCents: AMOUNT_CENTS, refundedCents: 100_000 }],
     });
+  });
+
+  it('accepts an id that is a string', async () => {
+    addAttempt({ id: '90000000001' });
+    expect((await getStatus()).charges).toMatchObject([{ providerChargeId: '90000000001' }]);
   });
 
   it('finds an approval on the second page', async () => {

@@ -97,7 +97,7 @@ describe('export-bookings', () => {
       applyBalance: true,
       slot: await createSlot('2027-01-16T15:00Z'),
     });
-    (await approvePayment(server, disputed.payment.id)).isRefunded = true;
+    server.paymentProvider.refundCharge(await approvePayment(server, disputed.payment.id));
     await sendPaymentWebhook(server, disputed.payment.id);
     const confirmed = await createConfirmedBooking(server, {
       slot: await createSlot('2027-01-17T01:30Z'),

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addMilliseconds, DAY_MS, HOLD_DURATION_MS, MINUTE_MS } from '@escape-room/contract';
 import { afterAll, afterEach, describe, expect, it, vi } from 'vitest';
+import { exportBookings } from '../../src/features/bookings/exportBookings';
 import {
   approvePayment,
   createPendingBooking,
@@ -245,7 +246,7 @@ describe('provider refunds', () => {
     'excludes the charge from a cancellation, with sendWebhook %s',
     async (sendWebhook) => {
       const { user, booking, payment } = await createPartlyDebitedBooking();
-      (await approvePayment(server, payment.id)).isRefunded = true;
+      paymentProvider.refundCharge(await approvePayment(server, payment.id));
       if (sendWebhook) await sendPaymentWebhook(server, payment.id);
       await expectIntegrity(server);
 
@@ -256,9 +257,45 @@ describe('provider refunds', () => {
     },
   );
 
+  it('returns the remainder of partial refunds on cancellation, and exports each state', async () => {
+    const { user, booking, payment, slot } = await createPendingBooking(server);
+    const charge = await approvePayment(server, payment.id);
+    async function recordRefund(refundedCents) {
+      paymentProvider.refundCharge(charge, refundedCents);
+      await sendPaymentWebhook(server, payment.id);
+      await expectIntegrity(server);
+    }
+    const exportCsv = () =>
+      exportBookings(server.database, slot.room.venue.venueKey, {
+        from: '2027-01-01',
+        to: '2099-01-01',
+      });
+
+    // The last amount is that of a stale lookup.
+    for (const refundedCents of [1000, 3000, 1000]) await recordRefund(refundedCents);
+    expect(await exportCsv()).toContain(',confirmed,80.00,30.00,50.00,30.00');
+
+    const { body } = await user.api.post(`/bookings/${booking.id}/cancel`);
+    expect(body.payers).toMatchObject([{ amountCents: 5000 }]);
+    await expectIntegrity(server);
+
+    await recordRefund(8000);
+    expect(await getBalanceCents(server, user)).toBe(5000);
+    expect(await exportCsv()).toContain(',cancelled,80.00,80.00,0.00,80.00');
+  });
+
+  it('credits the remainder of a charge that is first seen partially refunded', async () => {
+    const { user, booking, payment } = await createPendingBooking(server);
+    paymentProvider.refundCharge(paymentProvider.addCharge(payment.id), 3000);
+    await sendPaymentWebhook(server, payment.id);
+    expect(await getStoredStatus('bookings', booking)).toBe('pending_payment');
+    expect(await getBalanceCents(server, user)).toBe(5000);
+    await expectIntegrity(server);
+  });
+
   it('neither confirms nor credits a charge that is first seen refunded', async () => {
     const { user, booking, payment } = await createPendingBooking(server);
-    paymentProvider.addCharge(payment.id).isRefunded = true;
+    paymentProvider.refundCharge(paymentProvider.addCharge(payment.id));
     expect((await fetchPayment(user, payment)).status).toBe('refunded');
     expect(await getStoredStatus('bookings', booking)).toBe('pending_payment');
     expect(await getBalanceCents(server, user)).toBe(0);
@@ -291,7 +328,7 @@ describe('reconciliation', () => {
     expect(await countLookupsAfter(14 * DAY_MS)).toBe(1);
     expect(await getBalanceCents(server, user)).toBe(8000);
 
-    charge.isRefunded = true;
+    paymentProvider.refundCharge(charge);
     expect(await countLookupsAfter(150 * DAY_MS)).toBe(1);
     expect(await getStoredStatus('payments', payment)).toBe('refunded');
     expect(await countLookupsAfter(30 * DAY_MS)).toBe(0);

@@ -104,9 +104,9 @@ describe('payments through Mercado Pago', () => {
   });
 
   it.each([
-    { status: 'refunded', transaction_amount_refunded: TOTAL_PESOS },
-    { status: 'approved', transaction_amount_refunded: 30 },
-  ])('credits nothing on cancellation after the refund %j', async (refund) => {
+    [0, { status: 'refunded', transaction_amount_refunded: TOTAL_PESOS }],
+    [5000, { status: 'approved', transaction_amount_refunded: 30 }],
+  ])('credits %i on cancellation after the refund %j', async (expectedCents, refund) => {
     const { api } = await createTestUser(server);
     const { booking, payment } = await createBooking(api);
     const attempt = server.mercadoPago.addAttempt(payment.id, TOTAL_PESOS);
@@ -115,7 +115,7 @@ describe('payments through Mercado Pago', () => {
 
     expect((await api.post(`/bookings/${booking.id}/cancel`)).body.status).toBe('cancelled');
     expect((await api.get(`/payments/${payment.id}`)).body.status).toBe('refunded');
-    expect((await api.get('/me')).body.balanceCents).toBe(0);
+    expect((await api.get('/me')).body.balanceCents).toBe(expectedCents);
   });
 });
 

@@ -36,9 +36,9 @@ export class FakePaymentProvider {
   async getStatus(paymentId, amountCents) {
     this.assertReachable();
     const charges = structuredClone(this.chargesByPaymentId.get(paymentId) ?? []);
-    if (charges.some((charge) => !charge.isRefunded && charge.amountCents === amountCents))
+    if (charges.some((charge) => charge.refundedCents === 0 && charge.amountCents === amountCents))
       return { status: 'approved', charges };
-    if (charges.some((charge) => charge.isRefunded)) return { status: 'refunded', charges };
+    if (charges.some((charge) => charge.refundedCents > 0)) return { status: 'refunded', charges };
     return { status: this.rejectedPaymentIds.has(paymentId) ? 'rejected' : 'pending', charges };
   }
 
@@ -46,14 +46,18 @@ export class FakePaymentProvider {
     return this.checkouts.has(body?.paymentId) ? body.paymentId : null;
   }
 
-  /** Each call is a separate charge. Set `isRefunded` on the result to refund it. */
+  /** Each call is a separate charge. */
   addCharge(paymentId, amountCents = this.checkouts.get(paymentId).amountCents) {
-    const charge = { providerChargeId: randomUUID(), amountCents, isRefunded: false };
+    const charge = { providerChargeId: randomUUID(), amountCents, refundedCents: 0 };
     this.chargesByPaymentId.set(paymentId, [
       ...(this.chargesByPaymentId.get(paymentId) ?? []),
       charge,
     ]);
     return charge;
+  }
+
+  refundCharge(charge, refundedCents = charge.amountCents) {
+    charge.refundedCents = refundedCents;
   }
 
   rejectPayment(paymentId) {
@@ -80,6 +84,7 @@ export class FakeGoogleIdentity {
 }
 
 export class FakePushSender {
+  platforms = ['android', 'ios'];
   result = { status: 'sent' };
   pushes = [];
 

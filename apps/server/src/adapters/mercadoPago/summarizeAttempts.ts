@@ -11,12 +11,13 @@ const REJECTED_STATUSES = ['rejected', 'cancelled'];
 
 /** What Mercado Pago calls a payment: one attempt to pay a preference. */
 export const attemptSchema = z.object({
-  id: z.int(),
+  // The API reference has a number; the Node SDK types the id of a search result as a string.
+  id: z.union([z.int(), z.string().regex(/^\d+$/)]),
   status: z.string(),
   external_reference: z.string().nullish(),
   currency_id: z.string(),
   transaction_amount: z.number().nonnegative(),
-  transaction_amount_refunded: z.number().nullish(),
+  transaction_amount_refunded: z.number().nonnegative().nullish(),
 });
 export type Attempt = z.infer<typeof attemptSchema>;
 
@@ -26,14 +27,19 @@ function isCharge({ status, currency_id }: Attempt): boolean {
   );
 }
 
+function convertToCents(amountPesos: number): number {
+  return Math.round(amountPesos * CENTS_PER_PESO);
+}
+
 function convertToCharge(attempt: Attempt): ProviderCharge {
+  const amountCents = convertToCents(attempt.transaction_amount);
   return {
     providerChargeId: String(attempt.id),
-    amountCents: Math.round(attempt.transaction_amount * CENTS_PER_PESO),
-    // A partial refund leaves the status `approved`. Unless it counts, a cancellation would return
-    // the refunded part a second time.
-    isRefunded:
-      REVERSED_STATUSES.includes(attempt.status) || (attempt.transaction_amount_refunded ?? 0) > 0,
+    amountCents,
+    // A partial refund leaves the status `approved`.
+    refundedCents: REVERSED_STATUSES.includes(attempt.status)
+      ? amountCents
+      : Math.min(convertToCents(attempt.transaction_amount_refunded ?? 0), amountCents),
   };
 }
 
@@ -42,10 +48,10 @@ export function summarizeAttempts(attempts: Attempt[], amountCents: number): Pro
   const hasStatus = (statuses: string[]): boolean =>
     attempts.some(({ status }) => statuses.includes(status));
 
-  if (charges.some((charge) => !charge.isRefunded && charge.amountCents === amountCents)) {
+  if (charges.some((charge) => charge.refundedCents === 0 && charge.amountCents === amountCents)) {
     return { status: 'approved', charges };
   }
   if (hasStatus(PENDING_STATUSES)) return { status: 'pending', charges };
-  if (charges.some((charge) => charge.isRefunded)) return { status: 'refunded', charges };
+  if (charges.some((charge) => charge.refundedCents > 0)) return { status: 'refunded', charges };
   return { status: hasStatus(REJECTED_STATUSES) ? 'rejected' : 'pending', charges };
 }

@@ -31,13 +31,14 @@ const VIOLATION_QUERIES = [
      SELECT booking_id, sum(amount_cents) AS net_cents FROM (
        SELECT booking_id, -amount_cents AS amount_cents FROM balance_entries
        UNION ALL
-       SELECT bookings.id, charges.amount_cents FROM provider_charges charges
+       SELECT bookings.id, CASE WHEN charges.is_applied AND ${IS_ACTIVE_SQL} THEN charges.amount_cents
+         ELSE least(charges.amount_cents,
+           greatest(charges.amount_cents - charges.refunded_cents, credits.amount_cents)) END
+       FROM provider_charges charges
        JOIN payments ON payments.id = charges.payment_id
        JOIN bookings ON bookings.id = payments.booking_id
        LEFT JOIN balance_entries credits
          ON credits.source_type = 'charge' AND credits.source_id = charges.id
-       WHERE charges.refunded_at IS NULL OR (charges.is_applied AND ${IS_ACTIVE_SQL})
-         OR credits.id IS NOT NULL
      ) AS movements GROUP BY booking_id
    ) AS funds ON booking_id = id
    WHERE CASE

@@ -23,7 +23,7 @@ interface ExportRow {
   totalCents: number;
   contributedCents: number;
   providerRefundedCents: number;
-  /** The provider refunds of charges that paid the booking and were never credited to a balance. */
+  /** The provider refunds of charges that paid the booking, except those after a balance credit. */
   reversedCents: number;
 }
 
@@ -56,11 +56,11 @@ const selectExportRows = definePreparedQuery<
        WHERE booking_id = bookings.id) AS contributed_cents
    FROM bookings ${ROOM_AND_VENUE_JOINS_SQL}
    CROSS JOIN LATERAL (
-     SELECT coalesce(sum(charges.amount_cents), 0)::bigint AS provider_refunded_cents,
-       coalesce(sum(charges.amount_cents) FILTER (WHERE is_applied AND credits.id IS NULL), 0)::bigint
-         AS reversed_cents
+     SELECT coalesce(sum(refunded_cents), 0)::bigint AS provider_refunded_cents,
+       coalesce(sum(coalesce(charges.amount_cents - credits.amount_cents, refunded_cents))
+         FILTER (WHERE is_applied), 0)::bigint AS reversed_cents
      FROM payments
-     JOIN provider_charges charges ON payment_id = payments.id AND refunded_at IS NOT NULL
+     JOIN provider_charges charges ON payment_id = payments.id AND refunded_cents > 0
      LEFT JOIN balance_entries credits ON source_type = 'charge' AND source_id = charges.id
      WHERE payments.booking_id = bookings.id
    ) AS provider_refunds

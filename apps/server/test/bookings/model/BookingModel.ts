@@ -139,7 +139,7 @@ export class BookingModel {
   recordPayment({ booking, user, amountCents, charges }) {
     for (const charge of charges.filter(({ isRecorded }) => !isRecorded)) {
       charge.isRecorded = true;
-      if (charge.isRefunded) continue;
+      if (charge.refundedCents > 0) continue;
       const share =
         this.findShare(booking, user) ??
         booking.shares.slice(1).find((item) => this.isClaimOverdue(item));
@@ -220,7 +220,7 @@ export class BookingModel {
   }
 
   getRefundCents({ debitCents, charge }) {
-    return debitCents + (charge && !charge.isRefunded ? charge.amountCents : 0);
+    return debitCents + (charge && charge.refundedCents === 0 ? charge.amountCents : 0);
   }
 
   /** Returns what expiring the bookings would return to the user. */

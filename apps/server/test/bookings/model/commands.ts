@@ -198,7 +198,7 @@ const OPERATIONS = {
     weight: 1,
     listTargets: (model) => model.payments.filter(({ charges }) => charges.length > 0),
     async runOperation(model, { server }, { target }) {
-      target.charges[0].isRefunded = true;
+      server.paymentProvider.refundCharge(target.charges[0]);
       await deliverWebhook(model, server, target);
     },
   },

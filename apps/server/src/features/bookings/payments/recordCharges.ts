@@ -18,11 +18,7 @@ export const PAYMENT_REFERENCE_COLUMNS = ['id', 'userId', 'bookingId', 'amountCe
 function listRecordedCharges(database: Database, paymentId: string): Promise<ProviderCharge[]> {
   return database
     .selectFrom('providerCharges')
-    .select((expression) => [
-      'providerChargeId',
-      'amountCents',
-      expression('refundedAt', 'is not', null).$castTo<boolean>().as('isRefunded'),
-    ])
+    .select(['providerChargeId', 'amountCents', 'refundedCents'])
     .where('paymentId', '=', paymentId)
     .execute();
 }
@@ -38,7 +34,7 @@ async function findChanges(
     const recordedCharge = recordedCharges.find(
       ({ providerChargeId }) => providerChargeId === charge.providerChargeId,
     );
-    const isChanged = !recordedCharge || (charge.isRefunded && !recordedCharge.isRefunded);
+    const isChanged = !recordedCharge || charge.refundedCents > recordedCharge.refundedCents;
     return isChanged ? [{ charge, isNew: !recordedCharge }] : [];
   });
 }
@@ -65,7 +61,7 @@ async function insertCharge(
   transaction: Transaction,
   booking: LockedBooking,
   { id: paymentId, userId }: PaymentReference,
-  { providerChargeId, amountCents, isRefunded }: ProviderCharge,
+  { providerChargeId, amountCents, refundedCents }: ProviderCharge,
   isApplied: boolean,
   currentTime: Date,
 ): Promise<void> {
@@ -75,16 +71,17 @@ async function insertCharge(
       paymentId,
       providerChargeId,
       amountCents,
+      refundedCents,
       isApplied,
       createdAt: currentTime,
-      refundedAt: isRefunded ? currentTime : null,
     })
     .returning('id')
     .executeTakeFirstOrThrow();
-  if (isApplied || isRefunded) return;
+  const creditCents = amountCents - refundedCents;
+  if (isApplied || creditCents === 0) return;
   await postNotifiedCredit(
     transaction,
-    { userId, amountCents, sourceType: 'charge', sourceId: id, bookingId: booking.id },
+    { userId, amountCents: creditCents, sourceType: 'charge', sourceId: id, bookingId: booking.id },
     getNotificationDetails(booking),
     currentTime,
   );
@@ -99,8 +96,8 @@ export async function recordCharges(
 ): Promise<void> {
   if (charges.length === 0 || (await findChanges(database, payment.id, charges)).length === 0)
     return;
-  const isApproval = ({ amountCents, isRefunded }: ProviderCharge): boolean =>
-    !isRefunded && amountCents === payment.amountCents;
+  const isApproval = ({ amountCents, refundedCents }: ProviderCharge): boolean =>
+    refundedCents === 0 && amountCents === payment.amountCents;
 
   await database.transaction().execute(async (transaction) => {
     const booking = await lockBooking(transaction, payment.bookingId);
@@ -116,7 +113,7 @@ export async function recordCharges(
       } else {
         await transaction
           .updateTable('providerCharges')
-          .set({ refundedAt: currentTime })
+          .set({ refundedCents: charge.refundedCents })
           .where('providerChargeId', '=', charge.providerChargeId)
           .execute();
       }
@@ -124,7 +121,7 @@ export async function recordCharges(
 
     const recordedCharges = await listRecordedCharges(transaction, payment.id);
     const isApproved = recordedCharges.some(isApproval);
-    if (!isApproved && !recordedCharges.some(({ isRefunded }) => isRefunded)) return;
+    if (!isApproved && !recordedCharges.some(({ refundedCents }) => refundedCents > 0)) return;
     await transaction
       .updateTable('payments')
       .set({ status: isApproved ? 'approved' : 'refunded' })
