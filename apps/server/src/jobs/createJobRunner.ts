@@ -99,10 +99,10 @@ export function createJobRunner(
         ...options,
         concurrency: WORKER_CONCURRENCY,
         parsedCronItems: parseCronItems(
-          periodicJobs.map(({ name, cronPattern }) => ({
+          periodicJobs.map(({ name, cronPattern, backfillPeriodMs = 0 }) => ({
             task: name,
             match: cronPattern,
-            options: { backfillPeriod: 0, priority: -1, jobKey: name },
+            options: { backfillPeriod: backfillPeriodMs, priority: -1, jobKey: name },
           })),
         ),
       }),

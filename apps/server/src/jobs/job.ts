@@ -18,6 +18,8 @@ export interface JobHandler {
 export interface PeriodicJob {
   name: string;
   cronPattern: string;
+  /** On startup, a run that was missed within this period is enqueued. */
+  backfillPeriodMs?: number;
   runJob: () => Promise<void>;
 }
 

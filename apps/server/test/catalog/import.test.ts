@@ -1,6 +1,6 @@
 import { DAY_MS } from '@escape-room/contract';
 import { sql } from 'kysely';
-import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 import { closeSlots, openSlots } from '../../src/features/catalog/slotClosure';
 import { insertSlotBooking, listSlots, listSlotStatuses } from '../support/catalog';
 import {
@@ -212,6 +212,18 @@ describe('a second import', () => {
     expect((await importSchedule('sotano,fri,22:00 00:30')).warnings).toEqual([
       expect.stringMatching(/00:30 is at the start of fri/),
     ]);
+  });
+
+  it('is extended when the workers start after 3 days of downtime', async () => {
+    await server.pool.query(`INSERT INTO graphile_worker._private_known_crontabs
+      (identifier, known_since) VALUES ('extend_slots', now() - interval '3 days')`);
+    server.clock.advanceTime(3 * DAY_MS);
+    const listLastStatuses = () => listStatuses('2027-04-14', 'orbita');
+    expect(await listLastStatuses()).toEqual([]);
+
+    const workers = await server.jobRunner.startWorkers();
+    onTestFinished(() => workers.stop());
+    await expect.poll(listLastStatuses, { timeout: 30_000 }).toEqual(['20:00 open']);
   });
 
   it.each([1, 200])(

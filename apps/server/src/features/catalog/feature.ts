@@ -1,4 +1,4 @@
-import { catalogEndpoints } from '@escape-room/contract';
+import { catalogEndpoints, DAY_MS } from '@escape-room/contract';
 import type { Dependencies } from '../../dependencies';
 import { registerEndpoint } from '../../http/registerEndpoint';
 import type { Feature } from '../Feature';
@@ -42,6 +42,7 @@ export function createCatalogFeature(
       {
         name: 'extend_slots',
         cronPattern: EXTEND_SLOTS_CRON_PATTERN,
+        backfillPeriodMs: DAY_MS,
         runJob: () => extendSlots(dependencies),
       },
     ],
