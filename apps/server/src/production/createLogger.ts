@@ -1,15 +1,30 @@
 import { HTTPError } from 'ky';
+import pg from 'pg';
 import { pino, type DestinationStream, type Logger } from 'pino';
+import * as z from 'zod';
 import { ApiError } from '../http/ApiError';
 
 const MAX_CAUSE_DEPTH = 5;
 const IDENTIFIER_PATTERN = /^[\w .:-]{1,64}$/;
 const STACK_FRAME_PATTERN = /^ {4}at /;
+/** The SQLSTATE classes whose messages quote identifiers and never a value. */
+const VALUE_FREE_SQL_STATE_PATTERN = /^(?:08|2[358]|3D|4[02]|5[3578])/;
+const VALUE_FREE_MESSAGE_PATTERNS = [
+  /^Cannot read properties of (?:undefined|null)/,
+  /^[\w.]+ is not (?:a function|defined)$/,
+  // The connection failures of pg, which have no code.
+  /^(?:Connection terminated[a-z ]*|timeout exceeded when trying to connect)$/,
+  // The enhanced status code of an SMTP reply, such as 5.7.1.
+  /(?<=: [45]\d\d[ -])[45]\.\d{1,3}\.\d{1,3}(?= )/,
+];
 
 /** Fields of system, PostgreSQL and SMTP errors that never hold a user's data. */
 const DIAGNOSTIC_FIELD_NAMES = [
   'code',
   'syscall',
+  'hostname',
+  'address',
+  'port',
   'table',
   'column',
   'constraint',
@@ -26,6 +41,20 @@ function listStackFrames({ stack = '', message }: Error): string[] {
     .map((line) => line.trim());
 }
 
+/** Returns the part of the message that is known to quote no value. */
+function getSafeMessage(error: Error): string | undefined {
+  if (error instanceof ApiError) return error.message;
+  if (error instanceof pg.DatabaseError) {
+    return VALUE_FREE_SQL_STATE_PATTERN.test(error.code ?? '') ? error.message : undefined;
+  }
+  if (error instanceof z.ZodError) {
+    return error.issues.map(({ path, code }) => `${path.join('.')}: ${code}`).join(', ');
+  }
+  return VALUE_FREE_MESSAGE_PATTERNS.map((pattern) => pattern.exec(error.message)?.[0]).find(
+    Boolean,
+  );
+}
+
 /**
  * An allowlist: libraries put rejected values, recipients, URLs and request headers in an error's
  * message and properties.
@@ -38,11 +67,14 @@ function serializeError(error: unknown, depth = 0): object | undefined {
   );
   return {
     type: error instanceof DOMException ? error.name : error.constructor.name,
-    message: error instanceof ApiError ? error.message : undefined,
+    message: getSafeMessage(error),
     responseCode: error instanceof HTTPError ? error.response.status : undefined,
     ...Object.fromEntries(diagnosticFields),
     stack: listStackFrames(error),
-    cause: serializeError(error.cause, depth + 1),
+    cause: serializeError(
+      error instanceof AggregateError ? error.errors[0] : error.cause,
+      depth + 1,
+    ),
   };
 }
 

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import ky from 'ky';
 import { SMTPServer } from 'smtp-server';
 import { afterAll, afterEach, expect, it, onTestFinished } from 'vitest';
+import * as z from 'zod';
 import { createSmtpMailSender } from '../../src/adapters/smtpMailSender';
 import { createLogger } from '../../src/production/createLogger';
 import { createTestUser } from '../support/factories';
@@ -14,7 +15,7 @@ const SECRET = 'confidential';
 const smtpServer = new SMTPServer({
   disabledCommands: ['AUTH', 'STARTTLS'],
   disableReverseLookup: true,
-  onRcptTo: ({ address }, _session, callback) => callback(new Error(`${address} is unknown`)),
+  onRcptTo: ({ address }, _session, callback) => callback(new Error(`5.1.1 ${address} is unknown`)),
 });
 await once(smtpServer.listen(0, '127.0.0.1'), 'listening');
 
@@ -80,7 +81,7 @@ it("logs a failed job's SMTP status, not the recipient", async () => {
   await server.jobRunner.drainQueue();
   expect(findRecord('job failed')).toMatchObject({
     jobName: 'send_reset_mail',
-    err: { cause: { code: 'EENVELOPE', command: 'RCPT TO', responseCode: 550 } },
+    err: { cause: { code: 'EENVELOPE', command: 'RCPT TO', responseCode: 550, message: '5.1.1' } },
   });
   const { rows } = await server.pool.query('SELECT last_error FROM graphile_worker.jobs');
   expect(rows).toEqual([{ last_error: 'job send_reset_mail failed' }]);
@@ -91,6 +92,17 @@ it('omits the value that a PostgreSQL message quotes', async () => {
     server.pool.query('SELECT $1::uuid', [`\n    at ${SECRET}`]),
   );
   expect(error.code).toBe('22P02');
+});
+
+it.each([
+  ['relation "absent" does not exist', () => server.pool.query('SELECT $1 FROM absent', [SECRET])],
+  [
+    'paging.total: invalid_type',
+    () => z.object({ paging: z.object({ total: z.int() }) }).parse({ paging: { total: SECRET } }),
+  ],
+  ['Cannot read properties of null', () => JSON.parse('null')[SECRET]],
+])('logs the message %j', async (expectedMessage, runOperation) => {
+  expect((await logFailure(runOperation)).message).toBe(expectedMessage);
 });
 
 it("logs a ky error's status, not its URL, headers or body", async () => {
