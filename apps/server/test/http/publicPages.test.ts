@@ -55,10 +55,13 @@ describe('/openapi.json', async () => {
     expect([...new Set(operationIds)]).toEqual(operationIds);
   });
 
-  it('describes every route that has a response schema or needs a session', () => {
+  it('describes every JSON, file and webhook route', () => {
     const apiRoutes = server.routes.filter(
-      ({ method, schema, config }) =>
-        method !== 'HEAD' && (schema?.response || ['user', 'gameMaster'].includes(config?.access)),
+      ({ method, url, schema, config }) =>
+        method !== 'HEAD' &&
+        (schema?.response ||
+          ['user', 'gameMaster', 'signedUrl'].includes(config?.access) ||
+          /^\/webhooks|\.jpg$/.test(url)),
     );
     expect(apiRoutes).not.toEqual([]);
     for (const { method, url } of apiRoutes) {

@@ -1,6 +1,11 @@
 import * as contract from '@escape-room/contract';
 import { errorResponseSchema, idSchema, type Endpoint } from '@escape-room/contract';
 import * as z from 'zod';
+import {
+  NON_CONTRACT_ROUTES,
+  SIGNATURE_SECURITY_SCHEMES,
+  type RouteDescription,
+} from './nonContractRoutes';
 
 const API_VERSION = '1';
 const ENDPOINT_TABLE_SUFFIX = 'Endpoints';
@@ -36,7 +41,11 @@ function describeParameters(location: string, schema: z.ZodObject | undefined): 
   }));
 }
 
-function describeOperation(tag: string, operationId: string, endpoint: Endpoint): object {
+function describeOperation(
+  tag: string,
+  operationId: string,
+  endpoint: Endpoint,
+): RouteDescription['operation'] {
   const { summary, access, requiresIdempotencyKey, params, query, body, response } = endpoint;
   return {
     tags: [tag],
@@ -49,25 +58,34 @@ function describeOperation(tag: string, operationId: string, endpoint: Endpoint)
       ...describeParameters('header', requiresIdempotencyKey && idempotencyHeadersSchema),
     ],
     requestBody: body && { required: true, content: describeContent(body) },
-    responses: {
-      ...(response
-        ? { 200: { description: 'Success', content: describeContent(response) } }
-        : { 204: { description: 'Success' } }),
-      default: { $ref: '#/components/responses/Error' },
-    },
+    responses: response
+      ? { 200: { description: 'Success', content: describeContent(response) } }
+      : { 204: { description: 'Success' } },
   };
 }
 
 /** Describes every `*Endpoints` table that the contract exports. */
+function describeContractRoutes(): RouteDescription[] {
+  return Object.entries(contract)
+    .filter(([exportName]) => exportName.endsWith(ENDPOINT_TABLE_SUFFIX))
+    .flatMap(([exportName, table]) => {
+      const tag = exportName.slice(0, -ENDPOINT_TABLE_SUFFIX.length);
+      return Object.entries(table as Record<string, Endpoint>).map(([operationId, endpoint]) => ({
+        method: endpoint.method,
+        path: endpoint.path,
+        operation: describeOperation(tag, operationId, endpoint),
+      }));
+    });
+}
+
 export function createOpenApiDocument(publicUrl: string): object {
   const paths: Record<string, Record<string, object>> = {};
-  for (const [exportName, table] of Object.entries(contract)) {
-    if (!exportName.endsWith(ENDPOINT_TABLE_SUFFIX)) continue;
-    const tag = exportName.slice(0, -ENDPOINT_TABLE_SUFFIX.length);
-    for (const [operationId, endpoint] of Object.entries(table as Record<string, Endpoint>)) {
-      const pathItem = (paths[endpoint.path.replace(/:(\w+)/g, '{$1}')] ??= {});
-      pathItem[endpoint.method.toLowerCase()] = describeOperation(tag, operationId, endpoint);
-    }
+  for (const { method, path, operation } of [...describeContractRoutes(), ...NON_CONTRACT_ROUTES]) {
+    const pathItem = (paths[path.replace(/:(\w+)/g, '{$1}')] ??= {});
+    pathItem[method.toLowerCase()] = {
+      ...operation,
+      responses: { ...operation.responses, default: { $ref: '#/components/responses/Error' } },
+    };
   }
   return {
     openapi: '3.1.0',
@@ -75,7 +93,10 @@ export function createOpenApiDocument(publicUrl: string): object {
     servers: [{ url: publicUrl }],
     paths,
     components: {
-      securitySchemes: { session: { type: 'http', scheme: 'bearer' } },
+      securitySchemes: {
+        session: { type: 'http', scheme: 'bearer' },
+        ...SIGNATURE_SECURITY_SCHEMES,
+      },
       responses: { Error: { description: 'Error', content: describeContent(errorResponseSchema) } },
     },
   };
