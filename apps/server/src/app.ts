@@ -14,6 +14,7 @@ import { createOpenApiFeature } from './features/openApi/feature';
 import { createPaymentReturnFeature } from './features/paymentReturn/feature';
 import { createNotificationsFeature } from './features/notifications/feature';
 import { createReviewsFeature } from './features/reviews/feature';
+import { createSlotAlertsFeature } from './features/slotAlerts/feature';
 import { createUsersFeature } from './features/users/feature';
 import { authenticateToken } from './features/users/sessions';
 import { registerAccessControl } from './http/accessControl';
@@ -36,6 +37,7 @@ const FEATURE_FACTORIES: ((dependencies: AppDependencies) => Feature)[] = [
   createBookingsFeature,
   createCheckInsFeature,
   createTicketsFeature,
+  createSlotAlertsFeature,
   createAccountDeletionFeature,
 ];
 

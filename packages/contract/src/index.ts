@@ -11,6 +11,7 @@ export * from './api/payments';
 export * from './api/primitives';
 export * from './api/reviews';
 export * from './api/savedRooms';
+export * from './api/slotAlerts';
 export * from './api/system';
 export * from './api/users';
 export * from './domain/bookingStatus';

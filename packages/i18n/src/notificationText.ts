@@ -19,11 +19,13 @@ const en = {
     booking_cancelled: 'Booking cancelled',
     booking_expired: 'Your booking expired',
     balance_credit: 'Money added to your balance',
+    slot_available: 'A time opened up',
   } satisfies Record<NotificationKind, string>,
   organiserWarningTitle: 'Your group closes soon',
   ticketReady: 'Your ticket is ready.',
   arrivalAdvice: 'Have your QR code ready at the door.',
   slotReleased: 'That time is no longer held.',
+  bookingInvitation: 'It goes to whoever books first.',
   reviewInvitation: 'Rate the room and help others choose.',
   formatGame: (roomName: string, startsAt: string): string => `${roomName} · ${startsAt}.`,
   formatPreviousStart: (startsAt: string): string => `It was on ${startsAt}.`,
@@ -49,11 +51,13 @@ const es: Translations<typeof en> = {
     booking_cancelled: 'Reserva cancelada',
     booking_expired: 'Tu reserva venció',
     balance_credit: 'Tenés saldo a favor',
+    slot_available: 'Se liberó un horario',
   },
   organiserWarningTitle: 'Tu grupo está por cerrar',
   ticketReady: 'Tu entrada ya está lista.',
   arrivalAdvice: 'Tené a mano tu código QR al llegar.',
   slotReleased: 'El horario se liberó.',
+  bookingInvitation: 'Se lo queda quien reserve primero.',
   reviewInvitation: 'Calificá la sala y ayudá a otros a elegir.',
   formatGame: (roomName, startsAt) => `${roomName} · ${startsAt}.`,
   formatPreviousStart: (startsAt) => `Antes era el ${startsAt}.`,
@@ -95,6 +99,8 @@ function listSentences(
       return [game, text.arrivalAdvice];
     case 'review_prompt':
       return [game, text.reviewInvitation];
+    case 'slot_available':
+      return [game, text.bookingInvitation];
     case 'group_paid':
       return [game, progress];
     case 'group_reminder':

@@ -10,6 +10,7 @@ const DEADLINE = '2027-01-16T19:30:00Z';
 const DEADLINE_TEXT = 'Hay tiempo para pagar hasta el sábado, 16 de enero, 16:30.';
 
 it.each([
+  ['slot_available', {}, 'Se liberó un horario', 'Se lo queda quien reserve primero.'],
   ['confirmation', {}, 'Reserva confirmada', 'Tu entrada ya está lista.'],
   [
     'group_paid',

@@ -6,6 +6,7 @@ import {
   ledgerEndpoints,
   notificationEndpoints,
   savedRoomEndpoints,
+  slotAlertEndpoints,
   userEndpoints,
   type Endpoint,
 } from '@escape-room/contract';
@@ -30,6 +31,7 @@ export const PERSISTED_ENDPOINTS: readonly PersistedEndpoint[] = [
   { endpoint: savedRoomEndpoints.getSavedRoomIds, maxQueryCount: 1 },
   { endpoint: savedRoomEndpoints.listFavourites, maxQueryCount: 1, maxPageCount: 5 },
   { endpoint: savedRoomEndpoints.listPlayed, maxQueryCount: 1, maxPageCount: 5 },
+  { endpoint: slotAlertEndpoints.listSlotAlerts, maxQueryCount: 1 },
   { endpoint: bookingEndpoints.listBookings, maxQueryCount: 3, maxPageCount: 5 },
   { endpoint: bookingEndpoints.getBooking, maxQueryCount: 200 },
   { endpoint: groupEndpoints.getGroup, maxQueryCount: 10 },

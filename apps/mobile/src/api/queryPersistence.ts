@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@escape-room/contract';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { DehydratedState, InfiniteData, QueryKey } from '@tanstack/react-query';
 import type {
@@ -11,6 +12,9 @@ import { isPagedQueryKey } from './queryKeys';
 type DehydratedQuery = DehydratedState['queries'][number];
 
 const WRITE_THROTTLE_MS = 250;
+
+/** For a query of a persisted endpoint that must not evict the endpoint's other queries. */
+export const TRANSIENT_QUERY_OPTIONS = { gcTime: 5 * MINUTE_MS, meta: { isTransient: true } };
 
 function findPersistedEndpoint(queryKey: QueryKey): PersistedEndpoint | undefined {
   return PERSISTED_ENDPOINTS.find(({ endpoint }) => endpoint.path === queryKey[0]);
@@ -70,6 +74,8 @@ export function createPersistOptions(
       deserialize: deserializeClient,
     }),
     maxAge: Infinity,
-    dehydrateOptions: { shouldDehydrateQuery: ({ state }) => state.data !== undefined },
+    dehydrateOptions: {
+      shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && !meta?.isTransient,
+    },
   };
 }

@@ -1,4 +1,5 @@
 import {
+  catalogEndpoints,
   savedRoomEndpoints,
   type Page,
   type RoomSummary,
@@ -39,7 +40,7 @@ interface SavedRoomChange {
   isSaved: boolean;
 }
 
-function omitRooms<Pages extends RoomPages>(
+export function omitRooms<Pages extends RoomPages>(
   data: Pages,
   isOmitted: (roomId: string) => boolean,
 ): Pages {
@@ -69,6 +70,10 @@ function applyConfirmedChange(
     (data) => data && omitRooms(data, (id) => id === roomId && !isSaved),
   );
   void invalidateEndpoints(queryClient, [savedRoomEndpoints.getSavedRoomIds, listEndpoint]);
+  if (list === 'played') {
+    const queryKey = getQueryKey(catalogEndpoints.searchRooms, { query: { excludePlayed: true } });
+    void queryClient.invalidateQueries({ queryKey });
+  }
 }
 
 /**

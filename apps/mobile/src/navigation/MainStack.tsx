@@ -9,6 +9,7 @@ import { ScannerScreen } from '../features/gameMaster/ScannerScreen';
 import { UploadQueueProvider } from '../features/gameMaster/UploadQueueProvider';
 import { GroupPaymentScreen } from '../features/groups/GroupPaymentScreen';
 import { JoinGroupScreen } from '../features/groups/JoinGroupScreen';
+import { SlotAlertsScreen } from '../features/notifications/SlotAlertsScreen';
 import { PaymentStatusScreen } from '../features/payment/PaymentStatusScreen';
 import { BalanceHistoryScreen } from '../features/profile/BalanceHistoryScreen';
 import { DeleteAccountScreen } from '../features/profile/DeleteAccountScreen';
@@ -57,6 +58,7 @@ export function MainStack(): ReactElement {
       <Stack.Screen name="BookingPdf" component={BookingPdfScreen} />
       <Stack.Screen name="GroupPayment" component={GroupPaymentScreen} />
       <Stack.Screen name="JoinGroup" component={JoinGroupScreen} />
+      <Stack.Screen name="SlotAlerts" component={SlotAlertsScreen} />
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />
       <Stack.Screen name="BalanceHistory" component={BalanceHistoryScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />

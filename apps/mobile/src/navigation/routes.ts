@@ -36,6 +36,7 @@ export type MainParamList = {
   WriteReview: { bookingId: string };
   GroupPayment: { groupId: string };
   JoinGroup: { token: string };
+  SlotAlerts: undefined;
   EditProfile: undefined;
   BalanceHistory: undefined;
   DeleteAccount: undefined;
@@ -67,6 +68,7 @@ export const MAIN_PATHS: PathConfigMap<MainParamList> = {
   WriteReview: 'bookings/:bookingId/review',
   GroupPayment: 'groups/:groupId',
   JoinGroup: 'join/:token',
+  SlotAlerts: 'slot-alerts',
   EditProfile: 'profile/edit',
   BalanceHistory: 'profile/balance',
   DeleteAccount: 'profile/delete',

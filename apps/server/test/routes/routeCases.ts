@@ -104,6 +104,13 @@ const buildSavedRoomListRequest = (query) => async (server) => {
   return { caller, query, privateValues: [params.roomId] };
 };
 
+async function createSlotAlertRequest(server) {
+  const caller = await createTestUser(server);
+  const params = { roomId: (await createTestRoom(server)).id, date: '2027-01-14' };
+  await caller.api.put(`/me/slot-alerts/${params.roomId}/${params.date}`);
+  return { caller, params };
+}
+
 async function createGroupRequest(server) {
   const { user, group } = await createOpenGroup(server);
   return { caller: user, params: { id: group.id } };
@@ -264,7 +271,17 @@ export const ROUTE_CASES = {
     async (server) => {
       const { city, type } = (await createTestSlot(server)).room;
       return {
-        query: { ...PAGE_QUERY, city, type, players: 4, date: '2027-01-14', lat: -31, lng: -64 },
+        query: {
+          ...PAGE_QUERY,
+          city,
+          type,
+          players: 4,
+          date: '2027-01-14',
+          lat: -31,
+          lng: -64,
+          searchText: 'sotano',
+          excludePlayed: false,
+        },
       };
     },
   ],
@@ -286,6 +303,15 @@ export const ROUTE_CASES = {
   'GET /me/played': [OWN_DATA, buildSavedRoomListRequest(PAGE_QUERY)],
   'PUT /me/played/:roomId': [OWN_DATA, createSavedRoomRequest],
   'DELETE /me/played/:roomId': [OWN_DATA, createSavedRoomRequest],
+  'GET /me/slot-alerts': [
+    OWN_DATA,
+    async (server) => {
+      const { caller, params } = await createSlotAlertRequest(server);
+      return { caller, query: PAGE_QUERY, privateValues: [params.roomId] };
+    },
+  ],
+  'PUT /me/slot-alerts/:roomId/:date': [OWN_DATA, createSlotAlertRequest],
+  'DELETE /me/slot-alerts/:roomId/:date': [OWN_DATA, createSlotAlertRequest],
 
   'POST /bookings': [
     OWN_DATA,

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { COUNTRY_CONFIG, type CountryCode } from '../domain/countries';
-import { MAX_PLAYER_COUNT, MIN_PLAYER_COUNT } from '../domain/limits';
+import { MAX_PLAYER_COUNT, MAX_SEARCH_TEXT_LENGTH, MIN_PLAYER_COUNT } from '../domain/limits';
 import { defineEndpoint } from './endpoint';
 import {
   centsSchema,
@@ -101,6 +101,13 @@ export type RoomSearchResult = z.infer<typeof roomSearchResultSchema>;
 
 const roomSearchQuerySchema = pageQuerySchema
   .extend({
+    searchText: createTextSchema(0, MAX_SEARCH_TEXT_LENGTH)
+      .optional()
+      .describe("Each word occurs in the room's or the venue's name, whatever the case or accents"),
+    excludePlayed: z
+      .union([z.boolean(), z.stringbool()], 'must be true or false')
+      .optional()
+      .describe("Omits the caller's played rooms; true requires a session"),
     city: createTextSchema(1, 200).optional(),
     type: roomTypeSchema.optional(),
     players: z.coerce.number<number>().int().min(MIN_PLAYER_COUNT).max(MAX_PLAYER_COUNT).optional(),
@@ -130,7 +137,7 @@ export const catalogEndpoints = {
     method: 'GET',
     path: '/rooms',
     summary: 'Search active rooms, by distance when lat and lng are set and otherwise by rating',
-    access: 'public',
+    access: 'optional',
     query: roomSearchQuerySchema,
     response: createPageSchema(roomSearchResultSchema),
   }),

@@ -19,6 +19,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   amount_below_minimum: 409,
   too_many_pending_bookings: 409,
   too_many_unpaid_groups: 409,
+  too_many_slot_alerts: 409,
   booking_not_payable: 409,
   booking_not_confirmed: 409,
   booking_not_checked_in: 409,

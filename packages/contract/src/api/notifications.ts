@@ -4,6 +4,7 @@ import {
   centsSchema,
   createPageSchema,
   createTextSchema,
+  dateSchema,
   idParamsSchema,
   idSchema,
   instantSchema,
@@ -21,6 +22,7 @@ const notificationKindSchema = z.enum([
   'booking_cancelled',
   'booking_expired',
   'balance_credit',
+  'slot_available',
 ]);
 export type NotificationKind = z.infer<typeof notificationKindSchema>;
 
@@ -31,6 +33,7 @@ const notificationDetailsSchema = z
     startsAt: instantSchema,
     previousStartsAt: instantSchema,
     timeZone: z.string(),
+    date: dateSchema.describe('For refType room: the date on which to show it'),
     amountCents: centsSchema.describe('The amount credited to, or owed by, the recipient'),
     deadline: instantSchema,
     paidShareCount: z.int(),
@@ -43,7 +46,7 @@ const notificationSchema = z.object({
   id: idSchema,
   userId: idSchema,
   kind: notificationKindSchema,
-  refType: z.enum(['booking', 'group', 'balance_entry']),
+  refType: z.enum(['booking', 'group', 'balance_entry', 'room']),
   refId: idSchema,
   details: notificationDetailsSchema,
   read: z.boolean(),
@@ -55,7 +58,7 @@ export type NotificationRefType = Notification['refType'];
 /** The data payload of a push message; FCM requires string values. */
 export const pushDataSchema = notificationSchema
   .pick({ kind: true, refType: true, refId: true })
-  .extend({ notificationId: idSchema });
+  .extend({ notificationId: idSchema, date: notificationDetailsSchema.shape.date });
 export type PushData = z.infer<typeof pushDataSchema>;
 
 export const DEVICE_PLATFORMS = ['android', 'ios'] as const;

@@ -13,6 +13,8 @@ export const HOLD_DURATION_MS = 10 * MINUTE_MS;
 export const PAYMENT_POLLING_TIMEOUT_MS = 2 * MINUTE_MS;
 export const MAX_PENDING_BOOKING_COUNT = 3;
 export const MAX_UNPAID_GROUP_COUNT = 1;
+export const MAX_SLOT_ALERT_COUNT = 20;
+export const MAX_SEARCH_TEXT_LENGTH = 100;
 
 export const MIN_SHARE_COUNT = 2;
 export const MAX_GROUP_DURATION_MS = 24 * HOUR_MS;

@@ -30,6 +30,7 @@ const en = {
       'You have too many unpaid bookings. Pay or cancel one in Tickets first.',
     too_many_unpaid_groups:
       'You already have a group with no payments. Pay your share or cancel it in Tickets first.',
+    too_many_slot_alerts: 'You have too many alerts. Remove one first.',
     booking_not_payable: 'This booking can no longer be paid.',
     booking_not_confirmed: "This booking isn't confirmed.",
     booking_not_checked_in: 'Check this booking in first.',
@@ -79,6 +80,7 @@ const es: Translations<typeof en> = {
       'Tenés demasiadas reservas sin pagar. Primero pagá o cancelá una en Entradas.',
     too_many_unpaid_groups:
       'Ya tenés un grupo sin pagos. Primero pagá tu parte o cancelalo en Entradas.',
+    too_many_slot_alerts: 'Llegaste al máximo de alertas. Quitá alguna primero.',
     booking_not_payable: 'Esta reserva ya no se puede pagar.',
     booking_not_confirmed: 'Esta reserva no está confirmada.',
     booking_not_checked_in: 'Primero registrá el ingreso de esta reserva.',

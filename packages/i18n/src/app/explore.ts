@@ -6,6 +6,9 @@ const en = {
   useLocation: 'Use my location',
   useLocationDescription: 'Picks the nearest city and shows the closest rooms first.',
   locationUnavailable: "We couldn't get your location. Allow it in your settings, or pick a city.",
+  search: 'Search rooms or venues',
+  clearSearch: 'Clear search',
+  hidePlayed: 'Hide played',
   anyDate: 'Any date',
   players: 'Players',
   anyPlayerCount: 'Any',
@@ -14,6 +17,9 @@ const en = {
   noOpenTimes: 'No open times for now',
   emptyTitle: 'No rooms match',
   emptyMessage: 'Try another date, type or number of players.',
+  noMatch: 'Nothing found for “{{searchText}}”. Check the spelling or use fewer filters.',
+  noMatchInCity: 'Nothing found for “{{searchText}}” in {{city}}.',
+  searchAllCities: 'Search all cities',
   resetFilters: 'Reset filters',
 };
 
@@ -24,6 +30,9 @@ const es: Translations<typeof en> = {
   useLocationDescription: 'Elige la ciudad más cercana y ordena las salas por distancia.',
   locationUnavailable:
     'No pudimos obtener tu ubicación. Dale permiso en los ajustes o elegí una ciudad.',
+  search: 'Buscá una sala o un local',
+  clearSearch: 'Borrar búsqueda',
+  hidePlayed: 'Ocultar jugadas',
   anyDate: 'Sin fecha',
   players: 'Jugadores',
   anyPlayerCount: 'Todos',
@@ -32,6 +41,9 @@ const es: Translations<typeof en> = {
   noOpenTimes: 'Sin horarios libres por ahora',
   emptyTitle: 'Ninguna sala coincide',
   emptyMessage: 'Probá con otra fecha, otro tipo u otra cantidad de jugadores.',
+  noMatch: 'No encontramos “{{searchText}}”. Revisá cómo se escribe o usá menos filtros.',
+  noMatchInCity: 'No encontramos “{{searchText}}” en {{city}}.',
+  searchAllCities: 'Buscar en todo el país',
   resetFilters: 'Borrar filtros',
 };
 

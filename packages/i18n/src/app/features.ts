@@ -12,5 +12,6 @@ export { profileText as profile } from './profile';
 export { reviewText as reviews } from './reviews';
 export { roomText as room } from './room';
 export { savedText as saved } from './saved';
+export { slotAlertText as slotAlerts } from './slotAlerts';
 export { slotText as slots } from './slots';
 export { ticketsText as tickets } from './tickets';

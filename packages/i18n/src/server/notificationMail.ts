@@ -5,6 +5,7 @@ const en = {
   groupLink: 'View group',
   reviewLink: 'Write review',
   balanceLink: 'View balance',
+  roomLink: 'See open times',
   footnote: 'You can choose which notifications you get, and how, in your profile.',
 };
 
@@ -13,6 +14,7 @@ const es: Translations<typeof en> = {
   groupLink: 'Ver grupo',
   reviewLink: 'Escribir reseña',
   balanceLink: 'Ver saldo',
+  roomLink: 'Ver horarios',
   footnote: 'En tu perfil podés elegir qué avisos recibís y por qué medio.',
 };
 

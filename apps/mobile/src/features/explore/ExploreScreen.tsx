@@ -6,12 +6,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import * as z from 'zod';
-import { useRoomSearchQuery } from '../../api/roomSearch';
+import { useRoomSearchQuery, type RoomFilters } from '../../api/roomSearch';
 import { useSavedRoomPredicate } from '../../api/savedRooms';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { RoomSkeleton } from '../../components/RoomSkeleton';
 import type { Coordinates } from '../../device/DeviceServices';
 import { useStoredValue } from '../../session/useStoredValue';
+import type { ButtonAction } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { EmptyState } from '../../ui/EmptyState';
 import { PagedList } from '../../ui/PagedList';
@@ -23,17 +24,24 @@ import { RoomCard } from './RoomCard';
 import { useRoomFilters } from './useRoomFilters';
 
 const storedCitySchema = z.string();
+const storedExcludePlayedSchema = z.boolean();
 /** The city is kept: every listed city has a room. */
-const CLEARED_FILTERS = { type: undefined, players: undefined, date: undefined };
+const CLEARED_FILTERS = {
+  searchText: undefined,
+  excludePlayed: undefined,
+  type: undefined,
+  players: undefined,
+  date: undefined,
+};
 
 interface RoomSearchProps {
-  initialCity: string | undefined;
-  onCityChange: (city: string | null) => void;
+  initialFilters: RoomFilters;
+  onFiltersChange: (changes: RoomFilters) => void;
 }
 
-function RoomSearch({ initialCity, onCityChange }: RoomSearchProps): ReactElement {
+function RoomSearch({ initialFilters, onFiltersChange }: RoomSearchProps): ReactElement {
   const { t } = useTranslation();
-  const filterState = useRoomFilters(initialCity);
+  const filterState = useRoomFilters(initialFilters, onFiltersChange);
   const { filters, updateFilters } = filterState;
   const searchQuery = useRoomSearchQuery(filters);
   const isFavourite = useSavedRoomPredicate('favourites');
@@ -42,7 +50,23 @@ function RoomSearch({ initialCity, onCityChange }: RoomSearchProps): ReactElemen
 
   function selectCity(city: string | undefined, coordinates?: Coordinates): void {
     updateFilters({ city, lat: coordinates?.lat, lng: coordinates?.lng });
-    onCityChange(city ?? null);
+  }
+
+  function getEmptyStateAdvice(): { message: string; action: ButtonAction } {
+    const { searchText, city } = filters;
+    if (searchText && city) {
+      return {
+        message: t('explore.noMatchInCity', { searchText, city }),
+        action: {
+          label: t('explore.searchAllCities'),
+          onPress: () => updateFilters({ city: undefined }),
+        },
+      };
+    }
+    return {
+      message: searchText ? t('explore.noMatch', { searchText }) : t('explore.emptyMessage'),
+      action: { label: t('explore.resetFilters'), onPress: () => updateFilters(CLEARED_FILTERS) },
+    };
   }
 
   return (
@@ -73,15 +97,7 @@ function RoomSearch({ initialCity, onCityChange }: RoomSearchProps): ReactElemen
         )}
         skeleton={<RoomSkeleton />}
         emptyState={
-          <EmptyState
-            icon={SearchX}
-            title={t('explore.emptyTitle')}
-            message={t('explore.emptyMessage')}
-            action={{
-              label: t('explore.resetFilters'),
-              onPress: () => updateFilters(CLEARED_FILTERS),
-            }}
-          />
+          <EmptyState icon={SearchX} title={t('explore.emptyTitle')} {...getEmptyStateAdvice()} />
         }
       />
       {isCitySheetVisible && (
@@ -95,11 +111,26 @@ function RoomSearch({ initialCity, onCityChange }: RoomSearchProps): ReactElemen
   );
 }
 
-/** Reads the remembered city first, so that no search is sent without it. */
+/** Reads the remembered filters first, so that no search is sent without them. */
 export function ExploreScreen(): ReactElement | null {
   const [storedCity, storeCity] = useStoredValue('exploreCity', storedCitySchema);
-  if (storedCity === undefined) return null;
-  return <RoomSearch initialCity={storedCity ?? undefined} onCityChange={storeCity} />;
+  const [excludePlayed, storeExcludePlayed] = useStoredValue(
+    'exploreExcludePlayed',
+    storedExcludePlayedSchema,
+  );
+  if (storedCity === undefined || excludePlayed === undefined) return null;
+
+  function storeFilters(changes: RoomFilters): void {
+    if ('city' in changes) storeCity(changes.city ?? null);
+    if ('excludePlayed' in changes) storeExcludePlayed(changes.excludePlayed ?? null);
+  }
+
+  return (
+    <RoomSearch
+      initialFilters={{ city: storedCity ?? undefined, excludePlayed: excludePlayed ?? undefined }}
+      onFiltersChange={storeFilters}
+    />
+  );
 }
 
 const styles = StyleSheet.create({ cityButton: { maxWidth: '54%', marginRight: spacing.md } });

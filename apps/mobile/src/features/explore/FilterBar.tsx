@@ -3,6 +3,7 @@ import { formatDate } from '@escape-room/i18n';
 import type { LucideIcon } from 'lucide-react-native';
 import Balloon from 'lucide-react-native/icons/balloon';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
 import Ghost from 'lucide-react-native/icons/ghost';
 import Mountain from 'lucide-react-native/icons/mountain';
@@ -10,14 +11,15 @@ import Puzzle from 'lucide-react-native/icons/puzzle';
 import Rocket from 'lucide-react-native/icons/rocket';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useProfile } from '../../api/profile';
 import { CalendarSheet } from '../../components/slots/CalendarSheet';
 import { useLanguage } from '../../i18n/useLanguage';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
-import { SCREEN_GUTTER, spacing } from '../../ui/theme';
+import { createThemedStyles, SCREEN_GUTTER, spacing } from '../../ui/theme';
 import { PlayerCountFilter } from './PlayerCountFilter';
+import { SearchField } from './SearchField';
 import type { RoomFilterState } from './useRoomFilters';
 
 const ICON_BY_ROOM_TYPE: Record<RoomType, LucideIcon> = {
@@ -31,10 +33,12 @@ const ICON_BY_ROOM_TYPE: Record<RoomType, LucideIcon> = {
 
 export function FilterBar({
   filters,
+  typedText,
   bookableDates,
   updateFilters,
 }: RoomFilterState): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const language = useLanguage();
   const { favouriteTypes } = useProfile();
   const [isCalendarVisible, setIsCalendarVisible] = useState(false);
@@ -50,6 +54,7 @@ export function FilterBar({
 
   return (
     <View>
+      <SearchField text={typedText} onChange={(searchText) => updateFilters({ searchText })} />
       <View style={styles.row}>
         <View style={styles.dateFilter}>
           <Chip
@@ -68,22 +73,30 @@ export function FilterBar({
       </View>
       <ScrollView
         horizontal
-        role="radiogroup"
-        aria-label={t('explore.roomType')}
+        keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
-        style={styles.types}
-        contentContainerStyle={styles.typesContent}
+        style={styles.chips}
+        contentContainerStyle={styles.chipsContent}
       >
-        {[undefined, ...orderedTypes].map((type) => (
-          <Chip
-            key={String(type)}
-            role="radio"
-            icon={type && ICON_BY_ROOM_TYPE[type]}
-            label={type ? t(`common.roomTypes.${type}`) : t('explore.allTypes')}
-            isSelected={type === filters.type}
-            onPress={() => updateFilters({ type })}
-          />
-        ))}
+        <Chip
+          icon={EyeOff}
+          label={t('explore.hidePlayed')}
+          isSelected={filters.excludePlayed}
+          onPress={() => updateFilters({ excludePlayed: !filters.excludePlayed })}
+        />
+        <View style={styles.separator} />
+        <View role="radiogroup" aria-label={t('explore.roomType')} style={styles.types}>
+          {[undefined, ...orderedTypes].map((type) => (
+            <Chip
+              key={String(type)}
+              role="radio"
+              icon={type && ICON_BY_ROOM_TYPE[type]}
+              label={type ? t(`common.roomTypes.${type}`) : t('explore.allTypes')}
+              isSelected={type === filters.type}
+              onPress={() => updateFilters({ type })}
+            />
+          ))}
+        </View>
       </ScrollView>
       {isCalendarVisible && (
         <CalendarSheet
@@ -98,9 +111,11 @@ export function FilterBar({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   dateFilter: { flexGrow: 1, minWidth: '44%' },
-  types: { marginHorizontal: -SCREEN_GUTTER },
-  typesContent: { gap: spacing.sm, paddingHorizontal: SCREEN_GUTTER },
-});
+  chips: { marginHorizontal: -SCREEN_GUTTER },
+  chipsContent: { gap: spacing.sm, paddingHorizontal: SCREEN_GUTTER },
+  separator: { width: 1, marginVertical: spacing.md, backgroundColor: colors.border },
+  types: { flexDirection: 'row', gap: spacing.sm },
+}));

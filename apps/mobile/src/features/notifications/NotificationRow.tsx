@@ -8,6 +8,7 @@ import {
 import { formatNotification } from '@escape-room/i18n';
 import type { LucideIcon } from 'lucide-react-native';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import BellRing from 'lucide-react-native/icons/bell-ring';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Hourglass from 'lucide-react-native/icons/hourglass';
@@ -44,6 +45,7 @@ const APPEARANCE_BY_KIND: Record<NotificationKind, { icon: LucideIcon; tone: Ton
   booking_rescheduled: { icon: CalendarClock, tone: 'accent' },
   booking_cancelled: { icon: CalendarX, tone: 'danger' },
   booking_expired: { icon: TimerOff, tone: 'danger' },
+  slot_available: { icon: BellRing, tone: 'accent' },
   balance_credit: { icon: Wallet, tone: 'success' },
 };
 

@@ -1,4 +1,5 @@
 import Bell from 'lucide-react-native/icons/bell';
+import BellRing from 'lucide-react-native/icons/bell-ring';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,7 @@ import {
   useNotificationsQuery,
   useUnreadCount,
 } from '../../api/notifications';
+import { useSlotAlerts } from '../../api/slotAlerts';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { PushPermissionBanner } from '../../components/PushPermissionBanner';
 import { useErrorTranslator } from '../../i18n/useErrorTranslator';
@@ -14,6 +16,7 @@ import type { TabScreenProps } from '../../navigation/routes';
 import { Divider } from '../../ui/Divider';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
+import { ListRow } from '../../ui/ListRow';
 import { PagedList } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';
 import { useToast } from '../../ui/Toast';
@@ -26,6 +29,7 @@ export function NotificationsScreen({ navigation }: TabScreenProps<'Notification
   const translateError = useErrorTranslator();
   const query = useNotificationsQuery();
   const unreadCount = useUnreadCount();
+  const alertCount = useSlotAlerts().length;
   const markAllRead = useMarkAllNotificationsRead();
   const openNotification = useNotificationOpener();
 
@@ -40,6 +44,23 @@ export function NotificationsScreen({ navigation }: TabScreenProps<'Notification
     />
   );
 
+  const header = (
+    <>
+      <PushPermissionBanner />
+      {alertCount > 0 && (
+        <>
+          <ListRow
+            icon={BellRing}
+            label={t('slotAlerts.title')}
+            value={String(alertCount)}
+            onPress={() => navigation.navigate('SlotAlerts')}
+          />
+          <Divider />
+        </>
+      )}
+    </>
+  );
+
   return (
     <Screen
       title={t('common.tabs.Notifications')}
@@ -49,12 +70,18 @@ export function NotificationsScreen({ navigation }: TabScreenProps<'Notification
     >
       <PagedList
         query={query}
-        header={<PushPermissionBanner />}
+        header={header}
         Separator={Divider}
         renderItem={(notification) => (
           <NotificationRow
             notification={notification}
-            onPress={() => openNotification({ ...notification, notificationId: notification.id })}
+            onPress={() =>
+              openNotification({
+                ...notification,
+                notificationId: notification.id,
+                date: notification.details.date,
+              })
+            }
           />
         )}
         emptyState={

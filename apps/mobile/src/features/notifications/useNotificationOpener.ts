@@ -9,7 +9,7 @@ export function useNotificationOpener(): (notification: PushData) => void {
   const { mutate: markRead } = useMarkNotificationRead();
 
   return useCallback(
-    ({ notificationId, kind, refType, refId }) => {
+    ({ notificationId, kind, refType, refId, date }) => {
       markRead({ params: { id: notificationId } });
       switch (refType) {
         case 'booking':
@@ -18,6 +18,8 @@ export function useNotificationOpener(): (notification: PushData) => void {
           });
         case 'group':
           return navigation.navigate('GroupPayment', { groupId: refId });
+        case 'room':
+          return navigation.navigate('RoomDetail', { roomId: refId, date });
         case 'balance_entry':
           return navigation.navigate('BalanceHistory');
       }

@@ -27,6 +27,7 @@ import { ReviewRow } from './ReviewRow';
 import { RoomOverview } from './RoomOverview';
 import { RoomPlaceholder } from './RoomPlaceholder';
 import { RoomToolbar } from './RoomToolbar';
+import { SlotAlertOffer } from './SlotAlertOffer';
 import { VenueSections } from './VenueSections';
 
 /** On the narrowest screen, the photo still covers the toolbar's area at this scroll offset. */
@@ -66,8 +67,8 @@ export function RoomDetailScreen({
   }
 
   const { timeZone } = room.venue;
-  const heldSlotIds = bookingPages
-    .flatMap(({ items }) => items)
+  const bookings = bookingPages.flatMap(({ items }) => items);
+  const heldSlotIds = bookings
     .filter(({ status }) => status === 'pending_payment')
     .map(({ slotId }) => slotId);
 
@@ -94,6 +95,12 @@ export function RoomDetailScreen({
               fallbackAction={exploreAction}
               onSelectDate={(selectedDate) => navigation.setParams({ date: selectedDate })}
               onSelectSlot={({ id }) => openCheckout(id)}
+            />
+            <SlotAlertOffer
+              key={availability.selectedDate}
+              room={room}
+              availability={availability}
+              ownSlotIds={bookings.map(({ slotId }) => slotId)}
             />
           </Section>
         )}

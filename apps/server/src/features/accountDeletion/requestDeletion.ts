@@ -23,6 +23,7 @@ export async function requestDeletion(
     if (numUpdatedRows > 0n) {
       await revokeAccess(transaction, userId);
       await transaction.deleteFrom('gameMasterVenues').where('userId', '=', userId).execute();
+      await transaction.deleteFrom('slotAlerts').where('userId', '=', userId).execute();
       await enqueueJob(transaction, eraseAccountJob, { userId });
     }
     return getUser({ database: transaction, config }, userId);

@@ -4,6 +4,7 @@ import { enqueueJob } from '../../jobs/job';
 import { postBalanceEntry } from '../ledger/postBalanceEntry';
 import { createNotifications } from '../notifications/createNotifications';
 import { sumAmountsByUser, type Contribution } from './contributions';
+import { enqueueBookingRelease } from './enqueueBookingRelease';
 import { listUnpaidMemberIds } from './groups/members';
 import { cancelActiveClaims } from './groups/shareClaims';
 import { announceCancellationJob } from './jobs';
@@ -75,6 +76,7 @@ export async function closeBooking(
   if (booking.groupId) await cancelActiveClaims(transaction, booking.id);
   const refunds = await refundContributions(transaction, booking.id, currentTime);
   await notifyParticipants(transaction, booking, status, refunds, currentTime);
+  await enqueueBookingRelease(transaction, booking.id);
   if (isBookingPaid(booking.status)) {
     await enqueueJob(transaction, announceCancellationJob, { bookingId: booking.id });
   }

@@ -9,6 +9,7 @@ import { definePreparedQuery } from '../../database/preparedQuery';
 import { ApiError, createFieldError, createNotFoundError } from '../../http/ApiError';
 import { buildSlotOpenSql } from '../catalog/slotAvailability';
 import { createNotifications } from '../notifications/createNotifications';
+import { enqueueBookingRelease } from './enqueueBookingRelease';
 import { buildOverdueSlotHoldsSql, expireLockedBooking } from './expireHolds';
 import { getOwnBooking } from './getBooking';
 import { lockBookings, lockRoom, type LockedBooking } from './lockBookings';
@@ -84,6 +85,7 @@ async function moveBooking(
   currentTime: Date,
 ): Promise<void> {
   const { bookingId, slotId, startsAt, endsAt } = state;
+  await enqueueBookingRelease(transaction, bookingId);
   await transaction
     .updateTable('bookings')
     .set({

@@ -23,8 +23,8 @@ export function createCatalogFeature(
         items: await listCities(dependencies.database),
         nextCursor: null,
       }));
-      registerEndpoint(server, catalogEndpoints.searchRooms, ({ query }) =>
-        searchRooms(dependencies, query),
+      registerEndpoint(server, catalogEndpoints.searchRooms, ({ query, caller }) =>
+        searchRooms(dependencies, query, caller?.userId),
       );
       registerEndpoint(server, catalogEndpoints.getRoom, ({ params }) =>
         getRoom(dependencies, params.id),

@@ -3,8 +3,10 @@ import { BOOKING_HORIZON_DAYS, idSchema, type RoomSearchQuery } from '@escape-ro
 import * as z from 'zod';
 import { definePreparedQuery } from '../../database/preparedQuery';
 import type { Dependencies } from '../../dependencies';
+import { ApiError } from '../../http/ApiError';
 import { createPage, decodeCursor } from '../../http/pagination';
 import { buildIsoInstantSql } from './instantSql';
+import { buildNameMatchSql, findSelectiveMatchIds } from './nameSearch';
 import { buildRoomSummarySql } from './roomSummarySql';
 import { roundDegrees } from './roundDegrees';
 import { buildLocalDateSql, buildSlotOnDateSql, buildSlotOpenSql } from './slotAvailability';
@@ -17,9 +19,18 @@ const cursorSchema = z.tuple([z.number(), idSchema]);
 /** Adds a statement parameter and returns the SQL expression that reads it. */
 type BindParameter = (value: unknown, sqlType: string) => string;
 
+interface SearchCriteria extends Omit<RoomSearchQuery, 'excludePlayed'> {
+  /** If set, every room that matches searchText. */
+  matchIds: string[] | undefined;
+  /** The user whose played rooms are omitted. */
+  playerId: string | undefined;
+}
+
 interface SortOrder {
   /** Yields `rooms` in result order, so that LIMIT ends the scan. */
   roomsSql: string;
+  /** A query for the row of roomsSql whose id is `room_id`. */
+  singleRoomSql: string;
   sortValueSql: string;
   direction: 'ASC' | 'DESC';
   distanceSql: string;
@@ -33,6 +44,7 @@ interface SearchRow {
 
 const RATING_ORDER: SortOrder = {
   roomsSql: 'rooms',
+  singleRoomSql: 'SELECT * FROM rooms WHERE id = room_id',
   sortValueSql: 'rooms.rating_avg',
   direction: 'DESC',
   distanceSql: 'NULL',
@@ -57,10 +69,27 @@ function createDistanceOrder(
       WHERE chord_length >= ${minChordLengthSql}
       ORDER BY chord_length, rooms.id ${limitSql}
     ) AS rooms`,
+    singleRoomSql: `SELECT rooms.*, chord_length
+      FROM rooms, LATERAL (
+        SELECT unit_vector <-> ${originSql} AS chord_length FROM venues WHERE id = venue_id OFFSET 0
+      ) AS venues
+      WHERE rooms.id = room_id AND chord_length >= ${minChordLengthSql}`,
     sortValueSql: 'rooms.chord_length',
     direction: 'ASC',
     distanceSql: `round(${EARTH_DIAMETER_KM} * asin(least(1, rooms.chord_length / 2)) * 100) / 100`,
   };
+}
+
+/** Replaces roomsSql with a sort of the given rooms, which reads no other room. */
+function buildSortedRoomsSql(
+  { singleRoomSql, sortValueSql, direction }: SortOrder,
+  roomIdsSql: string,
+): string {
+  return `(
+    SELECT rooms.* FROM unnest(${roomIdsSql}) AS room_id,
+      LATERAL (${singleRoomSql} OFFSET 0) AS rooms
+    ORDER BY ${sortValueSql} ${direction}, rooms.id ${direction} OFFSET 0
+  ) AS rooms`;
 }
 
 /** Evaluated once, so that a date on which every room is closed does not probe every room. */
@@ -82,16 +111,18 @@ function buildDateHasSlotsSql(dateSql: string, currentTimeSql: string): string {
 
 /** The text depends on which filters are set and never on their values. */
 function buildSearchSql(
-  { city, type, players, date, lat, lng, cursor, limit }: RoomSearchQuery,
+  criteria: SearchCriteria,
   publicUrl: string,
   currentTime: Date,
   bindParameter: BindParameter,
 ): string {
+  const { city, type, players, date, lat, lng, cursor, limit } = criteria;
+  const { searchText, matchIds, playerId } = criteria;
   const currentTimeSql = bindParameter(currentTime, 'timestamptz');
   const cityKeySql = city && `(SELECT normalize_search_text(${bindParameter(city, 'text')}))`;
   const bindDegrees = (degrees: number): string => bindParameter(roundDegrees(degrees), 'float8');
   const sortKey = decodeCursor(cursor, cursorSchema);
-  const { roomsSql, sortValueSql, direction, distanceSql } =
+  const sortOrder =
     lat === undefined || lng === undefined
       ? RATING_ORDER
       : createDistanceOrder(
@@ -99,6 +130,10 @@ function buildSearchSql(
           bindParameter(sortKey?.[0] ?? 0, 'float8'),
           cityKeySql,
         );
+  const { sortValueSql, direction, distanceSql } = sortOrder;
+  const roomsSql = matchIds
+    ? buildSortedRoomsSql(sortOrder, bindParameter(matchIds, 'uuid[]'))
+    : sortOrder.roomsSql;
 
   const roomConditions = ['rooms.active'];
   const slotConditions = ['slots.room_id = rooms.id', buildSlotOpenSql(currentTimeSql)];
@@ -109,7 +144,15 @@ function buildSearchSql(
       `${bindParameter(players, 'integer')} BETWEEN rooms.min_players AND rooms.max_players`,
     );
   }
-  if (lat !== undefined) {
+  if (searchText && !matchIds) {
+    roomConditions.push(buildNameMatchSql(bindParameter(searchText, 'text')));
+  }
+  if (playerId) {
+    roomConditions.push(`NOT EXISTS (
+      SELECT FROM played_rooms
+      WHERE user_id = ${bindParameter(playerId, 'uuid')} AND room_id = rooms.id OFFSET 0)`);
+  }
+  if (lat !== undefined && !matchIds) {
     // Evaluated once, so that filters that match no room do not probe every venue.
     roomConditions.push(
       `(SELECT max(rating_avg) FROM rooms WHERE ${roomConditions.join(' AND ')}) IS NOT NULL`,
@@ -153,14 +196,25 @@ function buildSearchSql(
 /** Returns a page of RoomSearchResult as JSON text. */
 export async function searchRooms(
   { database, config, clock }: Dependencies<'database' | 'config' | 'clock'>,
-  query: RoomSearchQuery,
+  { excludePlayed, ...query }: RoomSearchQuery,
+  callerId: string | undefined,
 ): Promise<string> {
+  if (excludePlayed && !callerId) {
+    throw new ApiError('unauthorized', 'excludePlayed=true requires the Bearer token of a session');
+  }
+  const criteria: SearchCriteria = {
+    ...query,
+    matchIds: query.searchText
+      ? await findSelectiveMatchIds(database, query.searchText)
+      : undefined,
+    playerId: excludePlayed ? callerId : undefined,
+  };
   const parameters: unknown[] = [];
   // A subquery hides the value from the planner. No custom plan then looks cheaper than the
   // generic one, so PostgreSQL stops planning each execution, which costs more than running it.
   const bindParameter: BindParameter = (value, sqlType) =>
     `(SELECT $${parameters.push(value)}::${sqlType})`;
-  const text = buildSearchSql(query, config.publicUrl, clock.getCurrentTime(), bindParameter);
+  const text = buildSearchSql(criteria, config.publicUrl, clock.getCurrentTime(), bindParameter);
   const selectRows = definePreparedQuery<unknown[], SearchRow>(
     `search_rooms_${createHash('sha256').update(text).digest('base64url')}`,
     text,

@@ -5,6 +5,7 @@ import type { Dependencies } from '../../dependencies';
 import { CommandError } from '../../runCommand';
 import { normalizeCatalogKey } from './normalizeCatalogKey';
 import { ACTIVE_STATUSES_SQL, BOOKING_OVERLAPS_SLOT_SQL } from './slotAvailability';
+import { enqueueSlotRelease, type RoomInterval } from './slotRelease';
 
 /** date and time are in the venue's time zone. Without time, it selects the whole date. */
 export interface SlotSelection {
@@ -46,14 +47,18 @@ async function lockSelectedSlots(
   return rows.map(({ id }) => id);
 }
 
+/** Returns the interval of each slot that changed. */
 async function setSlotsClosed(
   transaction: Transaction,
   slotIds: string[],
   isClosed: boolean,
-): Promise<number> {
-  const { numAffectedRows } = await sql`UPDATE slots SET is_closed = ${isClosed}
-    WHERE id = ANY(${slotIds}) AND is_closed <> ${isClosed}`.execute(transaction);
-  return Number(numAffectedRows);
+): Promise<RoomInterval[]> {
+  const { rows } = await sql<RoomInterval>`
+    UPDATE slots SET is_closed = ${isClosed} FROM rooms
+    WHERE slots.id = ANY(${slotIds}) AND is_closed <> ${isClosed} AND rooms.id = slots.room_id
+    RETURNING room_id, starts_at, starts_at + make_interval(mins => duration_min) AS ends_at
+    `.execute(transaction);
+  return rows;
 }
 
 /** Closes the selected slots that overlap no active booking, and returns the bookings that do. */
@@ -76,7 +81,7 @@ export function closeSlots(
     const occupiedSlotIds = conflictingBookings.flatMap((booking) => booking.slotIds);
     const freeSlotIds = slotIds.filter((slotId) => !occupiedSlotIds.includes(slotId));
     return {
-      closedCount: await setSlotsClosed(transaction, freeSlotIds, true),
+      closedCount: (await setSlotsClosed(transaction, freeSlotIds, true)).length,
       conflictingBookings,
     };
   });
@@ -89,6 +94,8 @@ export function openSlots(
 ): Promise<number> {
   return database.transaction().execute(async (transaction) => {
     const slotIds = await lockSelectedSlots(transaction, selection, clock.getCurrentTime());
-    return setSlotsClosed(transaction, slotIds, false);
+    const intervals = await setSlotsClosed(transaction, slotIds, false);
+    for (const interval of intervals) await enqueueSlotRelease(transaction, interval);
+    return intervals.length;
   });
 }

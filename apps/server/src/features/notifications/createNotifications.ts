@@ -27,6 +27,7 @@ const POLICY_BY_KIND: Record<NotificationKind, NotificationPolicy> = {
   group_paid: { category: 'groups', isAlwaysInInbox: false },
   group_reminder: { category: 'groups', isAlwaysInInbox: false },
   reminder: { category: 'reminders', isAlwaysInInbox: false },
+  slot_available: { category: null, isAlwaysInInbox: false },
   review_prompt: { category: 'reviews', isAlwaysInInbox: false },
 };
 

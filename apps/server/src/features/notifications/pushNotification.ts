@@ -22,7 +22,7 @@ export async function pushNotification(
   const { notificationId, installationId, retryCount } = attempt;
   const notification = await findNotification(database, notificationId);
   if (!notification) return;
-  const { userId, kind, refType, refId } = notification;
+  const { userId, kind, refType, refId, details } = notification;
   const recipient = await findRecipient(database, userId);
   // The installation can have signed out, or changed account, since the job was enqueued.
   const installations = await listInstallations(database, userId);
@@ -36,7 +36,7 @@ export async function pushNotification(
     { platform, token },
     {
       ...formatNotification(notification, recipient.language),
-      data: { notificationId, kind, refType, refId },
+      data: { notificationId, kind, refType, refId, date: details.date },
     },
   );
   if (result.status === 'sent') return;

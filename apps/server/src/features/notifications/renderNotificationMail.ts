@@ -5,7 +5,7 @@ import { renderMail } from '../../mail/renderMail';
 import type { MailContent } from '../../services/MailSender';
 
 function getLink(
-  { kind, refType, refId }: Notification,
+  { kind, refType, refId, details }: Notification,
   language: Language,
 ): { label: string; path: string } {
   const text = notificationMailText[language];
@@ -16,6 +16,8 @@ function getLink(
       return { label: text.bookingLink, path: `/bookings/${refId}` };
     case 'group':
       return { label: text.groupLink, path: `/groups/${refId}` };
+    case 'room':
+      return { label: text.roomLink, path: `/rooms/${refId}?date=${details.date}` };
     case 'balance_entry':
       return { label: text.balanceLink, path: '/profile/balance' };
   }
