@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { createTestRoom, createTestUser } from '../../apps/server/test/support/factories';
-import { blockApi, expectNoSeriousAxeViolations, signIn, waitUntilStored } from '../support/app';
+import {
+  blockApi,
+  expectNoSeriousAxeViolations,
+  readDeviceStorage,
+  signIn,
+  waitUntilStored,
+} from '../support/app';
 import { createIsolatedVenue, getRoomCard, selectCity } from '../support/explore';
 import { expect, test } from '../support/fixtures';
 
@@ -30,6 +36,7 @@ test('searches by name without losing focus, also offline, and clears', async ({
   await page.getByRole('button', { name: 'Clear search' }).click();
   await expect(cards).toHaveCount(2);
   await expect(searchField).toBeFocused();
+  expect(await readDeviceStorage(page)).not.toContain('searchText');
 
   await blockApi(page, server);
   await page.keyboard.type('CRÍPTA enigma');

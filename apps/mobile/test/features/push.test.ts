@@ -1,3 +1,4 @@
+import { addDays } from '@escape-room/i18n';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createTestInboxPage, createTestPush, createTestSession } from '../support/factories';
 import { createErrorReply, setUpFakeApiServer } from '../support/fakeApiServer';
@@ -118,6 +119,22 @@ describe('push message', () => {
 
     expect(await screen.findByRole('heading', { name: 'Balance history' })).toBeOnTheScreen();
     await waitForRequests(`POST /notifications/${pushData.notificationId}/read`, 1);
+  });
+
+  it('opens the room on the date of a slot alert', async () => {
+    const device = createSignedInDevice({ permissionStatus: 'granted' }, 1);
+    const date = addDays(new Date().toISOString(), 5);
+    const pushData = { ...createTestPush(), kind: 'slot_available', refType: 'room', date };
+    await renderApp(api, device);
+    await screen.findByLabelText('Notifications, 1 unread');
+
+    act(() => device.push.openPush(pushData));
+
+    await waitFor(() =>
+      expect(api.listRequests('GET /rooms/').map(({ url }) => url)).toContain(
+        `/rooms/${pushData.refId}/slots?date=${date}`,
+      ),
+    );
   });
 
   it('opens its screen over the tabs from a cold start, and not again for the next account', async () => {

@@ -3,8 +3,8 @@ import type { Translations } from '../translations';
 const en = {
   title: 'My alerts',
   offer: 'Tell me if a time opens',
-  offDescription: 'Get one notification if someone frees up a time on this day.',
-  onDescription: 'Alert on. We’ll tell you as soon as a time on this day opens.',
+  offDescription: 'One notification, for this day.',
+  onDescription: 'Alert on for this day.',
   explanation: 'We’ll tell you once when a time opens on these days. An alert doesn’t hold it.',
   remove: 'Remove the alert for {{roomName}}, {{date}}',
   emptyTitle: 'No alerts',
@@ -14,8 +14,8 @@ const en = {
 const es: Translations<typeof en> = {
   title: 'Mis alertas',
   offer: 'Avisame si se libera un horario',
-  offDescription: 'Recibí un aviso si alguien deja libre un horario de este día.',
-  onDescription: 'Alerta activada. Te avisamos apenas se libere uno este día.',
+  offDescription: 'Un aviso, para este día.',
+  onDescription: 'Activada para este día.',
   explanation:
     'Te avisamos una vez cuando se libere un horario en estos días. La alerta no lo reserva.',
   remove: 'Quitar la alerta de {{roomName}}, {{date}}',

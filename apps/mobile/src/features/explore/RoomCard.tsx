@@ -117,6 +117,6 @@ const styles = StyleSheet.create({
   },
   name: { flex: 1 },
   details: { marginBottom: spacing.xs },
-  favouriteButton: { position: 'absolute', top: spacing.xs, right: spacing.xs },
+  favouriteButton: { position: 'absolute', top: spacing.lg + spacing.xs, right: spacing.xs },
   noTimes: { marginTop: -spacing.sm },
 });

@@ -77,7 +77,7 @@ export function SlotAlertOffer({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  offer: { gap: spacing.sm, marginTop: spacing.xs },
+  offer: { gap: spacing.sm, marginTop: spacing.md },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

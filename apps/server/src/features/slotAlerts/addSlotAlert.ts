@@ -8,6 +8,7 @@ import type { Database } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
 import { ApiError, createFieldError, createNotFoundError } from '../../http/ApiError';
 import { lockUsers } from '../users/lockUsers';
+import { assertUserActive } from '../users/queries';
 import { listSlotAlerts } from './queries';
 
 async function assertDateInHorizon(
@@ -38,8 +39,8 @@ export async function addSlotAlert(
   await assertDateInHorizon(database, key, currentTime);
   await database.transaction().execute(async (transaction) => {
     // The lock orders this with the account's other additions and with its deletion.
-    const [user] = await lockUsers(transaction, [userId]);
-    if (user?.deletionRequestedAt) throw new ApiError('unauthorized', `user ${userId} is deleted`);
+    await lockUsers(transaction, [userId]);
+    await assertUserActive(transaction, userId);
 
     const { items: alerts } = await listSlotAlerts(
       { database: transaction, config, clock },
