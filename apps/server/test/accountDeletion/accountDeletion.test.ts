@@ -258,6 +258,7 @@ describe('erasure', () => {
         'balance_entries',
         'bookings',
         'group_members',
+        'idempotency_keys',
         'payments',
         'share_claims',
         'shares',
@@ -298,6 +299,28 @@ describe('erasure', () => {
     expect((await scanTicket(gameMaster, pdf)).body).toMatchObject({
       checkInStatus: 'checked_in',
       booking: { bookerName: null },
+    });
+  });
+
+  it("keeps a friend's idempotency key, with only the user's name removed", async () => {
+    const friend = await createTestUser(server, { name: 'Bruno Díaz' });
+    const { user, group } = await createPendingBooking(server, { shareCount: 2 });
+    const headers = { 'idempotency-key': randomUUID() };
+    const sendRequest = () =>
+      expectSuccess(
+        friend.api.post(`/invites/${group.inviteToken}/payments`, { applyBalance: false }, headers),
+      );
+    const { payment } = await sendRequest();
+
+    await deleteAccount(user);
+    await server.jobRunner.drainQueue();
+
+    expect(await sendRequest()).toMatchObject({
+      payment,
+      group: {
+        organiserFirstName: null,
+        shares: [{ payerFirstName: null }, { payerFirstName: 'Bruno' }],
+      },
     });
   });
 

@@ -145,7 +145,7 @@ it('deletes expired sessions, reset tokens, idempotency keys and rate limit rows
     return user.id;
   }
   await insertRows();
-  server.clock.advanceTime(90 * DAY_MS);
+  server.clock.advanceTime(91 * DAY_MS);
   await server.database.updateTable('rateLimits').set({ expire: 1 }).execute();
   const userId = await insertRows();
 

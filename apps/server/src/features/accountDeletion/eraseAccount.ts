@@ -2,11 +2,12 @@ import { idSchema } from '@escape-room/contract';
 import * as z from 'zod';
 import type { Dependencies } from '../../dependencies';
 import { defineJob } from '../../jobs/job';
-import { eraseStoredGroupResponses, releaseUserHolds } from '../bookings/releaseUserHolds';
+import { releaseUserHolds } from '../bookings/releaseUserHolds';
 import { deleteUserReviews } from '../reviews/deleteUserReviews';
 import { eraseUserFiles } from './eraseUserFiles';
 import { eraseCancellationReasons, eraseUserRows } from './eraseUserRows';
 import { enqueueErasureMail } from './erasureMail';
+import { redactStoredResponses } from './redactStoredResponses';
 
 type ErasureDependencies = Dependencies<'database' | 'clock' | 'config' | 'fileStorage'>;
 
@@ -20,7 +21,7 @@ export async function eraseAccount(
   const { database, clock } = dependencies;
   await releaseUserHolds(dependencies, userId);
   await deleteUserReviews(database, userId);
-  await eraseStoredGroupResponses(database, userId);
+  await redactStoredResponses(database, userId);
   await eraseCancellationReasons(database, userId);
   await eraseUserFiles(dependencies, userId);
 

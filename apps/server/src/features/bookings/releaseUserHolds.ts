@@ -1,5 +1,3 @@
-import { sql } from 'kysely';
-import type { Database } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
 import { closeBooking } from './closeBooking';
 import { expireClaim, listActiveClaims } from './groups/shareClaims';
@@ -41,13 +39,4 @@ export async function releaseUserHolds(
       if (ownClaim) await expireClaim(transaction, booking, ownClaim, currentTime);
     });
   }
-}
-
-/** Deletes the idempotent responses of other members that contain the user's first name. */
-export async function eraseStoredGroupResponses(database: Database, userId: string): Promise<void> {
-  await sql`DELETE FROM idempotency_keys
-    WHERE strpos(response::text, ${userId}) > 0 AND user_id IN (
-      SELECT other_members.user_id
-      FROM group_members JOIN group_members AS other_members USING (group_id)
-      WHERE group_members.user_id = ${userId})`.execute(database);
 }

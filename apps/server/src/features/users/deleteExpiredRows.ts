@@ -1,8 +1,9 @@
-import { addMilliseconds, DAY_MS } from '@escape-room/contract';
+import { addMilliseconds, BOOKING_HORIZON_DAYS, DAY_MS } from '@escape-room/contract';
 import type { Dependencies } from '../../dependencies';
 import { SESSION_IDLE_TIMEOUT_MS } from './sessions';
 
-const IDEMPOTENCY_KEY_LIFETIME_MS = DAY_MS;
+/** Exceeds the time until any bookable slot starts, after which a replay can debit nothing. */
+const IDEMPOTENCY_KEY_LIFETIME_MS = (BOOKING_HORIZON_DAYS + 1) * DAY_MS;
 
 export async function deleteExpiredRows({
   database,
