@@ -266,13 +266,21 @@ describe('refusals', () => {
     await createPendingBooking(server, { user, slot, shareCount: 2 });
   });
 
-  it('allows 20 new groups per IP address, not counting refusals', async () => {
+  it('allows 20 new groups per IP address, not counting refusals or replays', async () => {
     const [user, slot] = [await createTestUser(server), await createTestSlot(server)];
-    const requestGroup = (shareCount) =>
-      requestBooking(user, slot, { shareCount }, { 'x-forwarded-for': '192.0.2.1' });
+    const requestGroup = (shareCount, key = randomUUID()) =>
+      requestBooking(
+        user,
+        slot,
+        { shareCount },
+        { 'x-forwarded-for': '192.0.2.1', 'idempotency-key': key },
+      );
     expectApiError(await requestGroup(7), 400, 'invalid_input');
     for (let index = 0; index < 20; index++) {
-      await user.api.post(`/bookings/${(await requestGroup(2)).body.booking.id}/cancel`);
+      const key = randomUUID();
+      const { booking } = (await requestGroup(2, key)).body;
+      await user.api.post(`/bookings/${booking.id}/cancel`);
+      expect((await requestGroup(2, key)).body.booking.id).toBe(booking.id);
     }
     expectApiError(await requestGroup(2), 429, 'rate_limited');
     expect((await requestGroup(undefined)).status).toBe(200);

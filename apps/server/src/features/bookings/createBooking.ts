@@ -56,27 +56,40 @@ export async function createBooking(
   await synchronizeBookingPayments(dependencies, listAffectedBookingIds(state));
 
   const readParameters: ReadParameters = [config.publicUrl, userId, currentTime];
+  let startedBookingId: string | undefined;
+  let isCommitted = false;
   try {
-    return await runCheckoutTransaction(dependencies, idempotentRequest, async (transaction) => {
-      const { booking, attempt } = await holdSlot(
-        transaction,
-        userId,
-        request,
-        state,
-        minimumChargeCents,
-        currentTime,
-      );
-      return {
-        attempt,
-        booking: await readBooking(transaction, readParameters, booking.id),
-        group: booking.groupId
-          ? await readGroup(transaction, readParameters, booking.groupId)
-          : null,
-      };
-    });
+    const response = await runCheckoutTransaction(
+      dependencies,
+      idempotentRequest,
+      async (transaction) => {
+        const { booking, attempt } = await holdSlot(
+          transaction,
+          userId,
+          request,
+          state,
+          minimumChargeCents,
+          currentTime,
+        );
+        startedBookingId = booking.id;
+        return {
+          attempt,
+          booking: await readBooking(transaction, readParameters, booking.id),
+          group: booking.groupId
+            ? await readGroup(transaction, readParameters, booking.groupId)
+            : null,
+        };
+      },
+    );
+    // A replay is rolled back, and its response has the booking of the first request.
+    isCommitted = response.booking.id === startedBookingId;
+    return response;
   } catch (error) {
-    if (isRateLimitConsumed) await refundRateLimit(pool, NEW_GROUP_RATE_LIMIT, ipAddress);
     if (!(error instanceof ConcurrentHoldError)) throw error;
-    return createBooking(dependencies, idempotentRequest, request, ipAddress);
+  } finally {
+    if (isRateLimitConsumed && !isCommitted) {
+      await refundRateLimit(pool, NEW_GROUP_RATE_LIMIT, ipAddress);
+    }
   }
+  return createBooking(dependencies, idempotentRequest, request, ipAddress);
 }
