@@ -1,4 +1,5 @@
 import { addMilliseconds, DAY_MS, HOUR_MS } from '@escape-room/contract';
+import { sql } from 'kysely';
 import { afterAll, expect, it } from 'vitest';
 import { sendReminders } from '../../src/features/bookings/tickets/sendReminders';
 import { createConfirmedBooking, listInboxItems } from '../support/bookings';
@@ -50,6 +51,22 @@ it('sends one reminder when runs are concurrent', async () => {
   server.clock.setCurrentTime(addMilliseconds(slot.startsAt, -DAY_MS));
   await Promise.all(Array.from({ length: 5 }, () => sendReminders(server)));
   expect(await listReminders(user)).toHaveLength(1);
+});
+
+it('reminds later bookings while an earlier one fails, and retries that one', async () => {
+  const failingTicket = await createConfirmedBooking(server);
+  const slot = await createTestSlot(server, {
+    startsAt: addMilliseconds(failingTicket.slot.startsAt, HOUR_MS),
+  });
+  const laterTicket = await createConfirmedBooking(server, { slot });
+  await sql`ALTER TABLE notifications ADD CONSTRAINT injected_failure
+    CHECK (user_id <> ${sql.lit(failingTicket.user.id)}) NOT VALID`.execute(server.database);
+  expect(await countRemindersAt(laterTicket, DAY_MS)).toEqual([1]);
+  expect(await listReminders(failingTicket.user)).toEqual([]);
+
+  await sql`ALTER TABLE notifications DROP CONSTRAINT injected_failure`.execute(server.database);
+  await sendReminders(server);
+  expect(await listReminders(failingTicket.user)).toHaveLength(1);
 });
 
 it('skips a reminder whose time had passed at confirmation', async () => {

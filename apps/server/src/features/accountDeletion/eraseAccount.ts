@@ -2,6 +2,7 @@ import { idSchema } from '@escape-room/contract';
 import * as z from 'zod';
 import type { Dependencies } from '../../dependencies';
 import { defineJob } from '../../jobs/job';
+import { processDueRows } from '../../jobs/processDueRows';
 import { releaseUserHolds } from '../bookings/releaseUserHolds';
 import { deleteUserReviews } from '../reviews/deleteUserReviews';
 import { eraseUserFiles } from './eraseUserFiles';
@@ -42,7 +43,7 @@ export async function eraseAccount(
   });
 }
 
-/** The queue limits a job's attempts; this has no limit. One failure does not stop the rest. */
+/** The queue limits a job's attempts; this has no limit. */
 export async function erasePendingAccounts(
   dependencies: ErasureDependencies & Dependencies<'logger'>,
 ): Promise<void> {
@@ -53,9 +54,7 @@ export async function erasePendingAccounts(
     .where('erasedAt', 'is', null)
     .orderBy('deletionRequestedAt')
     .execute();
-  for (const { id: userId } of users) {
-    await eraseAccount(dependencies, userId).catch((error: unknown) =>
-      dependencies.logger.error({ err: error, userId }, 'account erasure failed'),
-    );
-  }
+  await processDueRows(dependencies.logger, 'account erasure', users, (userId) =>
+    eraseAccount(dependencies, userId),
+  );
 }

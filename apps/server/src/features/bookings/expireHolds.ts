@@ -1,5 +1,6 @@
 import type { Transaction } from '../../database/connection';
 import { definePreparedQuery } from '../../database/preparedQuery';
+import { processDueRows } from '../../jobs/processDueRows';
 import { BOOKING_OVERLAPS_SLOT_SQL } from '../catalog/slotAvailability';
 import { splitIntoBatches } from '../catalog/splitIntoBatches';
 import { closeBooking } from './closeBooking';
@@ -74,17 +75,16 @@ export async function readAfterExpiry<Row extends { overdueBookingId: string | n
   return readAfterExpiry(dependencies, currentTime, readRows);
 }
 
-/** Expires overdue holds, groups and share claims. One booking's failure does not stop the rest. */
+/** Expires overdue holds, groups and share claims. */
 export async function expireHolds(dependencies: PaymentDependencies): Promise<void> {
   const { database, clock, logger } = dependencies;
   const currentTime = clock.getCurrentTime();
-  const bookingIds = (await selectOverdueBookings(database, currentTime)).map(({ id }) => id);
-  for (const batch of splitIntoBatches(bookingIds, EXPIRY_BATCH_SIZE)) {
-    await synchronizeBookingPayments(dependencies, batch);
-    for (const bookingId of batch) {
-      await expireBooking(dependencies, bookingId, currentTime).catch((error: unknown) =>
-        logger.error({ err: error, bookingId }, 'booking expiry failed'),
-      );
-    }
+  const overdueBookings = await selectOverdueBookings(database, currentTime);
+  for (const batch of splitIntoBatches(overdueBookings, EXPIRY_BATCH_SIZE)) {
+    const bookingIds = batch.map(({ id }) => id);
+    await synchronizeBookingPayments(dependencies, bookingIds);
+    await processDueRows(logger, 'booking expiry', batch, (bookingId) =>
+      expireBooking(dependencies, bookingId, currentTime),
+    );
   }
 }

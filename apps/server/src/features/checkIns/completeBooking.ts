@@ -1,6 +1,7 @@
 import { addMilliseconds, HOUR_MS } from '@escape-room/contract';
 import type { Transaction } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
+import { processDueRows } from '../../jobs/processDueRows';
 import { lockBooking, type LockedBooking } from '../bookings/lockBookings';
 import { getNotificationDetails } from '../bookings/notificationDetails';
 import { listTicketHolderIds } from '../bookings/ticketHolders';
@@ -41,7 +42,7 @@ export async function completeBooking(
   );
 }
 
-/** Completes the bookings that got no finish photo. One booking's failure does not stop the rest. */
+/** Completes the bookings that got no finish photo. */
 export async function completeOverdueBookings({
   database,
   clock,
@@ -55,14 +56,9 @@ export async function completeOverdueBookings({
     .where('endsAt', '<=', addMilliseconds(currentTime, -AUTOMATIC_COMPLETION_DELAY_MS))
     .limit(MAX_COMPLETION_COUNT_PER_RUN)
     .execute();
-  for (const { id } of overdueBookings) {
-    await database
-      .transaction()
-      .execute(async (transaction) => {
-        await completeBooking(transaction, await lockBooking(transaction, id), currentTime);
-      })
-      .catch((error: unknown) =>
-        logger.error({ err: error, bookingId: id }, 'booking completion failed'),
-      );
-  }
+  await processDueRows(logger, 'booking completion', overdueBookings, (bookingId) =>
+    database.transaction().execute(async (transaction) => {
+      await completeBooking(transaction, await lockBooking(transaction, bookingId), currentTime);
+    }),
+  );
 }

@@ -1,5 +1,6 @@
 import type { Transaction } from '../../../database/connection';
 import type { Dependencies } from '../../../dependencies';
+import { processDueRows } from '../../../jobs/processDueRows';
 import { createNotifications } from '../../notifications/createNotifications';
 import { isHoldActive, lockBooking } from '../lockBookings';
 import { getNotificationDetails } from '../notificationDetails';
@@ -45,19 +46,20 @@ async function warnOrganiser(
 export async function warnOrganisers({
   database,
   clock,
-}: Dependencies<'database' | 'clock'>): Promise<void> {
+  logger,
+}: Dependencies<'database' | 'clock' | 'logger'>): Promise<void> {
   const currentTime = clock.getCurrentTime();
-  const groups = await database
+  const dueBookings = await database
     .selectFrom('bookingGroups')
-    .select('bookingId')
+    .select('bookingId as id')
     .where('status', '=', 'open')
     .where('warningDueAt', '<=', currentTime)
     .orderBy('warningDueAt')
     .limit(MAX_WARNING_COUNT_PER_RUN)
     .execute();
-  for (const { bookingId } of groups) {
-    await database
+  await processDueRows(logger, 'organiser warning', dueBookings, (bookingId) =>
+    database
       .transaction()
-      .execute((transaction) => warnOrganiser(transaction, bookingId, currentTime));
-  }
+      .execute((transaction) => warnOrganiser(transaction, bookingId, currentTime)),
+  );
 }

@@ -2,6 +2,7 @@ import { addMilliseconds, HOUR_MS } from '@escape-room/contract';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Transaction } from '../../../database/connection';
 import type { Dependencies } from '../../../dependencies';
+import { processDueRows } from '../../../jobs/processDueRows';
 import { createNotifications } from '../../notifications/createNotifications';
 import { getNotificationDetails } from '../notificationDetails';
 import { listTicketHolderIds } from '../ticketHolders';
@@ -52,7 +53,8 @@ async function sendReminder(
 export async function sendReminders({
   database,
   clock,
-}: Dependencies<'database' | 'clock'>): Promise<void> {
+  logger,
+}: Dependencies<'database' | 'clock' | 'logger'>): Promise<void> {
   const currentTime = clock.getCurrentTime();
   const dueBookings = await database
     .selectFrom('bookings')
@@ -60,9 +62,9 @@ export async function sendReminders({
     .where(buildDuePredicate(currentTime))
     .orderBy('startsAt')
     .execute();
-  for (const { id } of dueBookings) {
-    await database
+  await processDueRows(logger, 'booking reminder', dueBookings, (bookingId) =>
+    database
       .transaction()
-      .execute((transaction) => sendReminder(transaction, id, currentTime));
-  }
+      .execute((transaction) => sendReminder(transaction, bookingId, currentTime)),
+  );
 }
