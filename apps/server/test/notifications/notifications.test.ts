@@ -96,7 +96,7 @@ describe('preferences', () => {
   it.each([
     ['reminder', 'reminders', 0],
     ['review_prompt', 'reviews', 0],
-    ['group_paid', 'groups', 0],
+    ['group_paid', 'groups', 1],
     ['group_reminder', 'groups', 0],
     ['group_failed', 'groups', 1],
   ])(

@@ -24,7 +24,7 @@ const POLICY_BY_KIND: Record<NotificationKind, NotificationPolicy> = {
   booking_expired: { category: null, isAlwaysInInbox: true },
   balance_credit: { category: null, isAlwaysInInbox: true },
   group_failed: { category: 'groups', isAlwaysInInbox: true },
-  group_paid: { category: 'groups', isAlwaysInInbox: false },
+  group_paid: { category: 'groups', isAlwaysInInbox: true },
   group_reminder: { category: 'groups', isAlwaysInInbox: false },
   reminder: { category: 'reminders', isAlwaysInInbox: false },
   slot_available: { category: null, isAlwaysInInbox: false },
