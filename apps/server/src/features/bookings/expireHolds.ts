@@ -1,8 +1,8 @@
 import type { Transaction } from '../../database/connection';
 import { definePreparedQuery } from '../../database/preparedQuery';
 import { processDueRows } from '../../jobs/processDueRows';
+import { splitIntoBatches } from '../../splitIntoBatches';
 import { BOOKING_OVERLAPS_SLOT_SQL } from '../catalog/slotAvailability';
-import { splitIntoBatches } from '../catalog/splitIntoBatches';
 import { closeBooking } from './closeBooking';
 import { expireClaim, isClaimOverdue, listActiveClaims } from './groups/shareClaims';
 import { isHoldActive, lockBooking, type LockedBooking } from './lockBookings';

@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 import type { Database } from '../../database/connection';
 import { definePreparedQuery } from '../../database/preparedQuery';
 import { CommandError } from '../../runCommand';
-import { normalizeCatalogKey } from '../catalog/normalizeCatalogKey';
+import { getVenueIdByKey } from '../catalog/getVenueIdByKey';
 import { buildUserNameSql, ROOM_AND_VENUE_JOINS_SQL } from './queries';
 import { isBookingClosed } from './transitions';
 
@@ -98,12 +98,12 @@ export async function exportBookings(
   { from, to, decimalComma }: ExportOptions,
 ): Promise<string> {
   if (to < from) throw new CommandError(`--to must not precede --from (${from}); received ${to}.`);
-  const venue = await database
-    .selectFrom('venues')
-    .select('id')
-    .where('venueKey', '=', normalizeCatalogKey(venueKey))
-    .executeTakeFirstOrThrow(() => new CommandError(`No venue has the venue_key "${venueKey}".`));
-  const rows = await selectExportRows(database, venue.id, from, to);
+  const rows = await selectExportRows(
+    database,
+    await getVenueIdByKey(database, venueKey),
+    from,
+    to,
+  );
   const csv = Papa.unparse(
     [HEADER, ...rows.map((row) => convertExportRow(row, decimalComma ? ',' : '.'))],
     {

@@ -1,7 +1,7 @@
 import pMap from 'p-map';
 import type { Dependencies } from '../../dependencies';
+import { splitIntoBatches } from '../../splitIntoBatches';
 import { insertScheduledSlots, ROOM_BATCH_SIZE } from './generateSlots';
-import { splitIntoBatches } from './splitIntoBatches';
 
 const BATCH_CONCURRENCY = 2;
 

@@ -1,21 +1,16 @@
 import type { Database } from '../../database/connection';
-import { CommandError } from '../../runCommand';
-import { normalizeCatalogKey } from '../catalog/normalizeCatalogKey';
-import { findUserByEmail } from '../users/queries';
+import { getVenueIdByKey } from '../catalog/getVenueIdByKey';
+import { getUserIdByEmail } from '../users/getUserIdByEmail';
 
 async function resolvePermission(
   database: Database,
   email: string,
   venueKey: string,
 ): Promise<{ userId: string; venueId: string }> {
-  const user = await findUserByEmail(database, email);
-  if (!user) throw new CommandError(`No account has the email "${email}".`);
-  const venue = await database
-    .selectFrom('venues')
-    .select('id')
-    .where('venueKey', '=', normalizeCatalogKey(venueKey))
-    .executeTakeFirstOrThrow(() => new CommandError(`No venue has the venue_key "${venueKey}".`));
-  return { userId: user.id, venueId: venue.id };
+  return {
+    userId: await getUserIdByEmail(database, email),
+    venueId: await getVenueIdByKey(database, venueKey),
+  };
 }
 
 /** Returns false if the account already had the permission. */

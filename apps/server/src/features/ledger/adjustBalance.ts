@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { Dependencies } from '../../dependencies';
 import { CommandError } from '../../runCommand';
+import { getUserIdByEmail } from '../users/getUserIdByEmail';
+import { lockUsers } from '../users/lockUsers';
+import { getBalanceCents } from './getBalanceCents';
 import { postBalanceEntry, postNotifiedCredit } from './postBalanceEntry';
 
 /** Posts an operator's credit, or debit if amountCents is negative. Returns the new balance. */
@@ -11,22 +14,18 @@ export function adjustBalance(
   reason: string,
 ): Promise<number> {
   return database.transaction().execute(async (transaction) => {
-    const user = await transaction
-      .selectFrom('users')
-      .select(['id', 'balanceCents'])
-      .where('email', '=', email)
-      .where('deletionRequestedAt', 'is', null)
-      .forNoKeyUpdate()
-      .executeTakeFirstOrThrow(() => new CommandError(`No account has the email ${email}.`));
-    const balanceCents = user.balanceCents + amountCents;
+    const userId = await getUserIdByEmail(transaction, email);
+    await lockUsers(transaction, [userId]);
+    const previousBalanceCents = await getBalanceCents(transaction, userId);
+    const balanceCents = previousBalanceCents + amountCents;
     if (balanceCents < 0) {
       throw new CommandError(
-        `--amount-cents must be at most the balance (${user.balanceCents}); received ${-amountCents}.`,
+        `--amount-cents must be at most the balance (${previousBalanceCents}); received ${-amountCents}.`,
       );
     }
 
     const entry = {
-      userId: user.id,
+      userId,
       amountCents,
       sourceType: 'adjustment',
       sourceId: randomUUID(),

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Database, Transaction } from '../../database/connection';
+import { lockRoom } from '../bookings/lockBookings';
 
 /**
  * Runs writeReviews in a transaction that holds the room's lock, then recalculates its rating.
@@ -11,7 +12,7 @@ export function updateRoomReviews<Result>(
   writeReviews: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
   return database.transaction().execute(async (transaction) => {
-    await sql`SELECT FROM rooms WHERE id = ${roomId} FOR NO KEY UPDATE`.execute(transaction);
+    await lockRoom(transaction, roomId);
     const result = await writeReviews(transaction);
     await sql`
       UPDATE rooms SET (rating_avg, rating_count) = (

@@ -1,5 +1,6 @@
 import type { Transaction } from '../../../database/connection';
 import { ApiError } from '../../../http/ApiError';
+import { getBalanceCents } from '../../ledger/getBalanceCents';
 import type { LockedBooking } from '../lockBookings';
 import { insertPaymentAttempt, type PaymentAttempt } from '../payments/checkout';
 import { splitPayment } from '../payments/splitPayment';
@@ -13,15 +14,6 @@ export interface Payer {
   /** Ignored when a claim is resumed, since its debit is already posted. */
   applyBalance: boolean;
   minimumChargeCents: number;
-}
-
-async function getBalanceCents(transaction: Transaction, userId: string): Promise<number> {
-  const user = await transaction
-    .selectFrom('users')
-    .select('balanceCents')
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
-  return user.balanceCents;
 }
 
 /** Claims a share, or resumes the payer's claim. Returns null if the balance paid all of it. */

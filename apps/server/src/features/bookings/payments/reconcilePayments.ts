@@ -1,5 +1,5 @@
 import { addMilliseconds, DAY_MS, HOLD_DURATION_MS } from '@escape-room/contract';
-import { splitIntoBatches } from '../../catalog/splitIntoBatches';
+import { splitIntoBatches } from '../../../splitIntoBatches';
 import type { PaymentDependencies } from './PaymentDependencies';
 import { PAYMENT_REFERENCE_COLUMNS } from './recordCharges';
 import { synchronizePayments } from './synchronizePayment';

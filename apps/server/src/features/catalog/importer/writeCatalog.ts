@@ -1,7 +1,7 @@
 import { sql, type Expression } from 'kysely';
 import type { Transaction } from '../../../database/connection';
 import { insertScheduledSlots, ROOM_BATCH_SIZE, unscheduleObsoleteSlots } from '../generateSlots';
-import { splitIntoBatches } from '../splitIntoBatches';
+import { splitIntoBatches } from '../../../splitIntoBatches';
 import type { CatalogChanges } from './diffCatalog';
 import type { ImportLog } from './ImportLog';
 import { ROOM_FIELDS, VENUE_FIELDS } from './records';
