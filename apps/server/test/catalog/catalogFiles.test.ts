@@ -98,6 +98,41 @@ describe('a file', () => {
   });
 
   it.each([
+    ['after 300 kB', `${SCHEDULES_HEADER}${',,\n'.repeat(100_000)}orbita,sábado,15:00\n`],
+    ['in its last byte', 'room_key,start_times,day\norbita,15:00,sá'],
+  ])('in Windows-1252 can have its first accent %s', async (_position, text) => {
+    const files = { 'schedules.csv': iconv.encode(text, 'windows-1252') };
+    expect(await importFiles(server, files, { isDryRun: true })).toMatchObject({
+      errors: [],
+      summary: expect.stringContaining('sat "15:00 17:00" -> "15:00"'),
+    });
+  });
+
+  it('gives the value of a merged cell to each of its rows', async () => {
+    const rows = [cleanRows.schedules[0], ['orbita', 'wed', '20:00'], [], ['orbita', 'sat', '']];
+    const workbook = createWorkbook(
+      [['Instrucciones']],
+      Object.assign(rows, { mergedRange: 'C2:C4' }),
+    );
+    const { summary } = await importFiles(
+      server,
+      { 'schedules.xlsx': workbook },
+      { isDryRun: true },
+    );
+    expect(summary).toContain('sat "15:00 17:00" -> "20:00"');
+  });
+
+  it.each([
+    [
+      /row 2, column start_times, value "18:00": continues in the next column/,
+      'xlsx',
+      () =>
+        createWorkbook([
+          cleanRows.schedules[0],
+          ['sotano', 'fri', '18:00', '19:30'],
+          ['sotano', 'sat', '18:00', 'a confirmar'],
+        ]),
+    ],
     [/is empty/, 'csv', () => ''],
     [/has no header row/, 'csv', () => 'sotano,fri,18:00'],
     [/column start_times: is required/, 'csv', () => 'room_key,day\nsotano,fri'],

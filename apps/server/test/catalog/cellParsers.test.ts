@@ -77,6 +77,8 @@ describe.each([
         '2027/12/25',
         '25-dic-27',
         46746,
+        'sábado, 25 de diciembre de 2027',
+        'Saturday, December 25, 2027',
       ],
       [
         '2027-03-04',
@@ -87,7 +89,17 @@ describe.each([
       ],
       ['2027-03-03', '03/03/2027'],
     ],
-    refused: ['04/03/2027', '2027-02-30', '25/12', 'm', '-', 'lun-vie', '0000-01-01', 40327],
+    refused: [
+      '04/03/2027',
+      '2027-02-30',
+      '25/12',
+      'm',
+      '-',
+      'lun-vie',
+      '0000-01-01',
+      40327,
+      'lunes 25/12/2027',
+    ],
   },
   {
     name: 'day with --date-order dmy',
@@ -124,7 +136,8 @@ describe.each([
         '00:00\n12:00',
         '00:00 | 12:00',
       ],
-      [['20:00'], 20, '20'],
+      [['20:00'], 20, '20', new Date('1904-01-01T20:00Z')],
+      [[], 'Cerrado', 'closed'],
     ],
     refused: [
       '24:00',
@@ -136,6 +149,8 @@ describe.each([
       '14:30:15',
       14.5,
       0.75,
+      new Date('1899-12-31T00:30Z'),
+      new Date(NaN),
       new Date('2027-03-04'),
     ],
   },
@@ -154,8 +169,19 @@ describe.each([
     accepted: [
       ['El Ñandú 👻', ' El\u00A0 Ñandú\n👻\u200B', 'El Ñandú 👻'.normalize('NFD')],
       ['1984', 1984],
+      ...['SÃO PAULO', 'O’Higgins', 'Run—or I—well—hide', '¡Salí!¡Ya!'].map((text) => [text, text]),
     ],
-    refused: ['a\0b', 'a\uD800', 'S\uFFFDtano', '\x1B[31mred', 'x'.repeat(201), new Date(0)],
+    refused: [
+      'a\0b',
+      'a\uD800',
+      'S\uFFFDtano',
+      '\x1B[31mred',
+      'x'.repeat(201),
+      new Date(0),
+      'SÃ³tano',
+      'C¢rdoba',
+      'C—rdoba',
+    ],
   },
 ])('$name', ({ parseCell, accepted, refused }) => {
   it.each(accepted.flatMap(([expected, ...cells]) => cells.map((cell) => [cell, expected])))(

@@ -152,6 +152,19 @@ describe('a second import', () => {
     expect(await listSlots(server, id, SATURDAY)).toEqual(slots);
   });
 
+  it('moves a room to another venue only if it has no booking', async () => {
+    const files = { 'rooms.csv': roomsCsv.replace('sotano,llave-maestra', 'sotano,enigma-nunez') };
+    expect(await importFiles(server, files, { isDryRun: true })).toMatchObject({
+      errors: [],
+      warnings: [expect.stringContaining('moves from venue llave-maestra to venue enigma-nunez')],
+    });
+    const [slot] = await listSlots(server, (await getRoom('sotano')).id, SATURDAY);
+    await insertSlotBooking(server, slot.id);
+    expect((await importFiles(server, files)).errors).toEqual([
+      expect.stringMatching(/row 2, column room_key.*venue llave-maestra that has bookings/),
+    ]);
+  });
+
   it('overrides a weekday with a date', async () => {
     await importSchedule('sotano,sat,20:00', `sotano,${SATURDAY},`, 'sotano,23/01/2027,10:00');
     expect(await listStatuses(SATURDAY)).toEqual([]);

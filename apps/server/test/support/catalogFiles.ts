@@ -70,7 +70,7 @@ function createRowsXml(rows) {
   return rows.map(createRowXml).join('');
 }
 
-/** Each sheet is an array of rows of typed cells, or the XML of its rows. */
+/** Each sheet is an array of rows of typed cells, with an optional `mergedRange`, or their XML. */
 export function createWorkbook(...sheets) {
   const joinPerSheet = (createXml) => sheets.map((_, index) => createXml(index + 1)).join('');
   const entries = [
@@ -88,7 +88,7 @@ export function createWorkbook(...sheets) {
     ],
     ...sheets.map((rows, index) => [
       `xl/worksheets/sheet${index + 1}.xml`,
-      `<worksheet><sheetData>${typeof rows === 'string' ? rows : createRowsXml(rows)}</sheetData></worksheet>`,
+      `<worksheet><sheetData>${typeof rows === 'string' ? rows : createRowsXml(rows)}</sheetData>${rows.mergedRange ? `<mergeCells><mergeCell ref="${rows.mergedRange}"/></mergeCells>` : ''}</worksheet>`,
     ]),
   ];
   return Buffer.from(

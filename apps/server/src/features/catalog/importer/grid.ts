@@ -11,6 +11,11 @@ export interface GridRow {
   cells: Cell[];
 }
 
+/** Returns the 1-based number of a column such as AB. */
+export function parseColumnLetters(letters: string): number {
+  return [...letters].reduce((number, letter) => number * 26 + parseInt(letter, 36) - 9, 0);
+}
+
 /** Finds the row that has the most of columnNames. */
 export function findHeaderRow(
   rows: Cell[][],

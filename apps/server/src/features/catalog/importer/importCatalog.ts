@@ -10,11 +10,12 @@ import { ImportLog } from './ImportLog';
 import { loadCatalog } from './loadCatalog';
 import { mergeCatalog } from './mergeCatalog';
 import type { DateOrder } from './parseDay';
-import { readCatalogFiles, type CatalogFiles } from './readCatalogFiles';
-import type { Catalog } from './records';
+import { readCatalogFiles } from './readCatalogFiles';
 import { stagePhotos, storeStagedPhotos } from './stagePhotos';
 import { validateCatalog } from './validateCatalog';
+import { validateRoomVenues } from './validateRoomVenues';
 import { validateSchedules } from './validateSchedules';
+import { validateTimeZones } from './validateTimeZones';
 import { writeCatalog } from './writeCatalog';
 
 interface ImportOptions {
@@ -30,29 +31,6 @@ export async function lockCatalog(transaction: Transaction): Promise<void> {
   await sql`SET LOCAL lock_timeout = 0`.execute(transaction);
   await sql`SELECT pg_advisory_xact_lock(hashtext('catalog_import'))`.execute(transaction);
   await sql`SET LOCAL lock_timeout TO DEFAULT`.execute(transaction);
-}
-
-/** PostgreSQL and Node have separate time zone databases, and both must know a venue's zone. */
-async function validateTimeZones(
-  transaction: Transaction,
-  { venues }: CatalogFiles,
-  storedCatalog: Catalog,
-  log: ImportLog,
-): Promise<void> {
-  // pg_timezone_names reads every zone file, so it is queried only for a new zone.
-  const storedNames = new Set([...storedCatalog.venues.values()].map((venue) => venue.timeZone));
-  if (venues.rows.every(({ values }) => !values.timeZone || storedNames.has(values.timeZone)))
-    return;
-
-  const { rows } = await sql<{
-    name: string;
-  }>`SELECT lower(name) AS name FROM pg_timezone_names`.execute(transaction);
-  const timeZoneNames = new Set(rows.map(({ name }) => name));
-  for (const { values, getLocation } of venues.rows) {
-    if (values.timeZone && !timeZoneNames.has(values.timeZone.toLowerCase())) {
-      log.reportError(getLocation('timeZone'), 'is not a time zone that PostgreSQL knows');
-    }
-  }
 }
 
 /** Reports every error and then throws a CommandError, before it writes a row or a file. */
@@ -77,6 +55,7 @@ export async function importCatalog(
     const storedCatalog = await loadCatalog(transaction);
     const catalog = mergeCatalog(storedCatalog, files, photoHashesByPath);
     await validateTimeZones(transaction, files, storedCatalog, log);
+    await validateRoomVenues(transaction, files, storedCatalog, log);
     validateCatalog(files, catalog, log);
     validateSchedules(files, catalog, currentTime, log);
     if (log.errorCount > 0) {

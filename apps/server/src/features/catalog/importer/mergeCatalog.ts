@@ -1,5 +1,6 @@
 import { normalizeKeyword } from './cell';
-import { ROOM_DEFAULTS, VENUE_DEFAULTS, type CatalogFiles } from './readCatalogFiles';
+import { ROOM_DEFAULTS, VENUE_DEFAULTS } from './columns';
+import type { CatalogFiles } from './readCatalogFiles';
 import type { Catalog, RoomRecord, Schedule, VenueRecord } from './records';
 
 /** Ranks "Córdoba" above "Cordoba", and both above "CÓRDOBA" and "cordoba". */

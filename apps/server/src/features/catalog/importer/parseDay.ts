@@ -74,9 +74,22 @@ function parseDate(text: string, dateOrder: DateOrder | undefined): string | und
   return dates.dmy ?? dates.mdy;
 }
 
+export function getIsoWeekday(day: ScheduleDay): number {
+  return typeof day === 'number' ? day : new Date(day).getUTCDay() || 7;
+}
+
+/** Reads a spreadsheet's long format, in which the date follows its weekday. */
+function parseLongDate(text: string, dateOrder: DateOrder | undefined): string | undefined {
+  const [, weekdayName = '', dateText = ''] = /^([a-z]+)[.,]* (.+)$/.exec(text) ?? [];
+  const date = parseDate(dateText, dateOrder);
+  return date && getIsoWeekday(date) === findOrdinal(WEEKDAY_NAMES, weekdayName) ? date : undefined;
+}
+
 export function parseDay(cell: Cell, dateOrder: DateOrder | undefined): ScheduleDay {
   const day =
-    findOrdinal(WEEKDAY_NAMES, normalizeKeyword(cell)) ?? parseDate(foldText(cell), dateOrder);
+    findOrdinal(WEEKDAY_NAMES, normalizeKeyword(cell)) ??
+    parseDate(foldText(cell), dateOrder) ??
+    parseLongDate(foldText(cell), dateOrder);
   if (!day) {
     throw new CatalogInputError(
       `must be one weekday, such as sat or sábado, or one valid date, such as 2027-12-25${dateOrder ? ` (--date-order is ${dateOrder})` : ''}`,

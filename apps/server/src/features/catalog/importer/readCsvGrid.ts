@@ -1,5 +1,5 @@
 import iconv from 'iconv-lite';
-import jschardet from 'jschardet';
+import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import { isCellEmpty } from './cell';
 import {
@@ -17,7 +17,10 @@ const DELIMITERS = [',', ';', '\t'];
 const PARSER_OPTIONS = { fastMode: false, newline: '\n' } as const;
 
 function decodeText(bytes: Buffer): string {
-  const { encoding } = jschardet.detect(bytes, { detectEncodings: ENCODINGS });
+  const { encoding } = chardet.detect(bytes, {
+    includeEncodings: ENCODINGS,
+    maxBytes: bytes.length,
+  });
   if (!encoding) throw new CatalogInputError(`must be text in one of ${ENCODINGS.join(', ')}`);
   return iconv.decode(bytes, encoding);
 }

@@ -5,11 +5,11 @@ import { MAX_IMAGE_BYTES } from '@escape-room/contract';
 import pMap from 'p-map';
 import type { FileStorage } from '../../../services/FileStorage';
 import { getPhotoKey, PHOTO_SIZES } from '../photoUrls';
+import type { RoomValues } from './columns';
 import { convertRoomPhoto } from './convertRoomPhoto';
 import type { ImportLog } from './ImportLog';
-import type { RoomValues } from './readCatalogFiles';
+import type { TableRow } from './parseRows';
 import { readLimitedFile } from './readLimitedFile';
-import type { TableRow } from './readTable';
 
 const PHOTO_CONCURRENCY = 4;
 

@@ -8,6 +8,8 @@ const MAX_LINE_LENGTH = 200;
 const MAX_DESCRIPTION_LENGTH = 5000;
 const MAX_PHOTO_COUNT = 20;
 const INVALID_CHARACTER_PATTERN = /(?!\s)[\p{Cc}\p{Cs}\uFFFD]/u;
+/** A Spanish letter in UTF-8, code page 850 or Mac Roman that was decoded as Windows-1252. */
+const MOJIBAKE_PATTERN = /Ã[¡-¿‘“‰š]|Â[¡¿°º]|\p{L}[‡Ž‚¢£¤]\p{Ll}|(?<!\p{L})[B-HJ-Z]—\p{Ll}/u;
 const KEY_PATTERN = /^[\p{L}\p{N}_-](?:[\p{L}\p{N}_. -]*[\p{L}\p{N}_-])?$/u;
 
 function parseText(cell: Cell, maxLength: number): string {
@@ -17,6 +19,11 @@ function parseText(cell: Cell, maxLength: number): string {
   const text = getCellText(cell).normalize('NFC');
   if (INVALID_CHARACTER_PATTERN.test(text)) {
     throw new CatalogInputError('has a control character or a damaged character; type it again');
+  }
+  if (MOJIBAKE_PATTERN.test(text)) {
+    throw new CatalogInputError(
+      'has a letter in the wrong encoding; correct it, and save the file as .xlsx or UTF-8 CSV',
+    );
   }
   if ([...text].length > maxLength) {
     throw new CatalogInputError(`must have at most ${maxLength} characters`);
@@ -38,7 +45,9 @@ export function parseDescription(cell: Cell): string {
 export function parseKey(cell: Cell): string {
   const key = normalizeCatalogKey(parseLine(cell));
   if (!KEY_PATTERN.test(key)) {
-    throw new CatalogInputError('must consist of letters, digits, "-" and "_"');
+    throw new CatalogInputError(
+      'must consist of letters, digits, "-", "_", and inner spaces or periods',
+    );
   }
   return key;
 }

@@ -1,8 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import { normalizeKeyword } from './cell';
 import type { ImportLog } from './ImportLog';
+import type { TableRow } from './parseRows';
 import type { CatalogFiles } from './readCatalogFiles';
-import type { TableRow } from './readTable';
 import type { Catalog, RoomRecord } from './records';
 
 /** A spreadsheet in English converts the price 12.500 to the number 12.5. */

@@ -1,6 +1,6 @@
 import { addDays } from '@escape-room/i18n';
 import type { ImportLog } from './ImportLog';
-import { formatDay, type ScheduleDay } from './parseDay';
+import { formatDay, getIsoWeekday, type ScheduleDay } from './parseDay';
 import type { CatalogFiles } from './readCatalogFiles';
 import type { Catalog, Schedule } from './records';
 
@@ -16,8 +16,7 @@ function getNextDay(day: ScheduleDay): ScheduleDay {
 }
 
 function getStartTimes(schedule: Schedule, day: ScheduleDay): string[] {
-  const isoWeekday = typeof day === 'number' ? day : new Date(day).getUTCDay() || 7;
-  return schedule.get(day) ?? schedule.get(isoWeekday) ?? [];
+  return schedule.get(day) ?? schedule.get(getIsoWeekday(day)) ?? [];
 }
 
 /** Describes the first two start times closer than durationMin, on day or across its midnights. */
