@@ -102,8 +102,8 @@ describe('hide-review', () => {
   });
 
   it.each([
-    ['abc', 'review_id must be a UUID; received "abc"'],
-    ['00000000-0000-4000-8000-000000000000', 'not found'],
+    ['abc', "'review_id'. It must be a UUID"],
+    ['00000000-0000-4000-8000-000000000000', 'No review has the id'],
   ])('exits with status 1 for review_id %s', async (reviewId, expectedMessage) => {
     expect(await runBackoffice(server, 'hide-review', reviewId)).toMatchObject({
       exitCode: 1,

@@ -1,27 +1,24 @@
-import { dateSchema, isBookingPaid } from '@escape-room/contract';
-import { InvalidArgumentError, type Command } from 'commander';
+import { isBookingPaid } from '@escape-room/contract';
+import type { Command } from 'commander';
+import * as z from 'zod';
 import { closeSlots, openSlots, type SlotSelection } from '../../features/catalog/slotClosure';
 import { CommandError } from '../../runCommand';
+import { createArgumentParser, parseDateArgument } from '../argumentParsers';
 import type { RunWithContext } from '../context';
 
 type SlotOptions = Omit<SlotSelection, 'roomKey'>;
 
-function parseDateOption(value: string): string {
-  if (dateSchema.safeParse(value).success) return value;
-  throw new InvalidArgumentError('It must be a valid YYYY-MM-DD date.');
-}
-
-function parseTimeOption(value: string): string {
-  if (/^([01]?\d|2[0-3]):[0-5]\d$/.test(value)) return value;
-  throw new InvalidArgumentError('It must be a 24-hour HH:MM time.');
-}
+const parseTimeArgument = createArgumentParser(
+  z.string().regex(/^([01]?\d|2[0-3]):[0-5]\d$/),
+  'a 24-hour HH:MM time',
+);
 
 function addSlotCommand(program: Command, name: string): Command {
   return program
     .command(name)
     .argument('<room_key>')
-    .requiredOption('--date <date>', "YYYY-MM-DD, in the venue's time zone", parseDateOption)
-    .option('--time <HH:MM>', 'one start time (default: the whole date)', parseTimeOption)
+    .requiredOption('--date <date>', "YYYY-MM-DD, in the venue's time zone", parseDateArgument)
+    .option('--time <HH:MM>', 'one start time (default: the whole date)', parseTimeArgument)
     .addHelpText(
       'after',
       `\nExample:\n  npm run backoffice -- ${name} sotano --date 2027-03-06 --time 16:00`,
