@@ -6,6 +6,7 @@ import {
   SECOND_MS,
   type Booking,
   type BookingPeriod,
+  type GameTotals,
   type Page,
 } from '@escape-room/contract';
 import { useQueryClient, type QueryClient, type QueryKey } from '@tanstack/react-query';
@@ -21,7 +22,8 @@ import {
   type PagedQueryResult,
 } from './useApiQuery';
 
-const { getBooking, listBookings, createBooking, cancelBooking, retryPayment } = bookingEndpoints;
+const { getBooking, listBookings, createBooking, cancelBooking, rescheduleBooking, retryPayment } =
+  bookingEndpoints;
 
 const UNPAID_BOOKING_POLLING_INTERVAL_MS = 10 * SECOND_MS;
 /** Every upcoming booking is loaded for offline use, so that list takes the fewest requests. */
@@ -109,4 +111,16 @@ export function useCancelBooking(): ApiMutationResult<typeof cancelBooking> {
     invalidatedEndpoints: BOOKING_DEPENDENT_ENDPOINTS,
     onSuccess: (booking) => queryClient.setQueryData(getBookingKey(booking.id), booking),
   });
+}
+
+export function useRescheduleBooking(): ApiMutationResult<typeof rescheduleBooking> {
+  const queryClient = useQueryClient();
+  return useApiMutation(rescheduleBooking, {
+    invalidatedEndpoints: BOOKING_DEPENDENT_ENDPOINTS,
+    onSuccess: (booking) => queryClient.setQueryData(getBookingKey(booking.id), booking),
+  });
+}
+
+export function useGameTotalsQuery(): ApiQueryResult<GameTotals> {
+  return useApiQuery(bookingEndpoints.getGameTotals, {});
 }

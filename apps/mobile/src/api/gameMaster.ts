@@ -8,7 +8,7 @@ import {
 import { useApiMutation, type ApiMutationResult } from './useApiMutation';
 import { usePagedApiQuery, type PagedQueryResult } from './useApiQuery';
 
-const { listTodayBookings, checkIn } = gameMasterEndpoints;
+const { listTodayBookings, checkIn, saveGameResult } = gameMasterEndpoints;
 
 const POLLING_INTERVAL_MS = 30 * SECOND_MS;
 
@@ -23,4 +23,8 @@ export function useTodayBookingsQuery(): PagedQueryResult<Page<GameMasterBooking
 
 export function useCheckIn(): ApiMutationResult<typeof checkIn> {
   return useApiMutation(checkIn, { invalidatedEndpoints: [listTodayBookings] });
+}
+
+export function useSaveGameResult(): ApiMutationResult<typeof saveGameResult> {
+  return useApiMutation(saveGameResult, { invalidatedEndpoints: [listTodayBookings] });
 }

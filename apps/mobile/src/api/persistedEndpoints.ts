@@ -34,6 +34,7 @@ export const PERSISTED_ENDPOINTS: readonly PersistedEndpoint[] = [
   { endpoint: slotAlertEndpoints.listSlotAlerts, maxQueryCount: 1 },
   { endpoint: bookingEndpoints.listBookings, maxQueryCount: 3, maxPageCount: 5 },
   { endpoint: bookingEndpoints.getBooking, maxQueryCount: 200 },
+  { endpoint: bookingEndpoints.getGameTotals, maxQueryCount: 1 },
   { endpoint: groupEndpoints.getGroup, maxQueryCount: 10 },
   { endpoint: groupEndpoints.listJoinedGroups, maxQueryCount: 1 },
   { endpoint: gameMasterEndpoints.listTodayBookings, maxQueryCount: 1, maxPageCount: 10 },

@@ -106,7 +106,8 @@ export type ShareResult = 'shared' | 'copied' | 'downloaded' | 'cancelled';
 
 export interface ShareSheet {
   shareText(text: string): Promise<ShareResult>;
-  shareFile(file: CachedFile, mimeType: string): Promise<ShareResult>;
+  /** The receiving app can ignore message, and a download omits it. */
+  shareFile(file: CachedFile, mimeType: string, message?: string): Promise<ShareResult>;
 }
 
 export interface LinkOpener {

@@ -14,6 +14,7 @@ import { PaymentStatusScreen } from '../features/payment/PaymentStatusScreen';
 import { BalanceHistoryScreen } from '../features/profile/BalanceHistoryScreen';
 import { DeleteAccountScreen } from '../features/profile/DeleteAccountScreen';
 import { EditProfileScreen } from '../features/profile/EditProfileScreen';
+import { RescheduleScreen } from '../features/reschedule/RescheduleScreen';
 import { WriteReviewScreen } from '../features/reviews/WriteReviewScreen';
 import { RoomDetailScreen } from '../features/room/RoomDetailScreen';
 import { BookingDetailScreen } from '../features/tickets/BookingDetailScreen';
@@ -56,6 +57,7 @@ export function MainStack(): ReactElement {
       <Stack.Screen name="PaymentStatus" component={PaymentStatusScreen} />
       <Stack.Screen name="BookingDetail" component={BookingDetailScreen} />
       <Stack.Screen name="BookingPdf" component={BookingPdfScreen} />
+      <Stack.Screen name="Reschedule" component={RescheduleScreen} />
       <Stack.Screen name="GroupPayment" component={GroupPaymentScreen} />
       <Stack.Screen name="JoinGroup" component={JoinGroupScreen} />
       <Stack.Screen name="SlotAlerts" component={SlotAlertsScreen} />

@@ -33,6 +33,7 @@ export type MainParamList = {
   PaymentStatus: { paymentId: string };
   BookingDetail: { bookingId: string };
   BookingPdf: { bookingId: string };
+  Reschedule: { bookingId: string };
   WriteReview: { bookingId: string };
   GroupPayment: { groupId: string };
   JoinGroup: { token: string };
@@ -65,6 +66,7 @@ export const MAIN_PATHS: PathConfigMap<MainParamList> = {
   PaymentStatus: 'payments/:paymentId',
   BookingDetail: 'bookings/:bookingId',
   BookingPdf: 'bookings/:bookingId/pdf',
+  Reschedule: 'bookings/:bookingId/reschedule',
   WriteReview: 'bookings/:bookingId/review',
   GroupPayment: 'groups/:groupId',
   JoinGroup: 'join/:token',

@@ -24,6 +24,7 @@ async function renderPanel({
     checkedInAt: null,
     checkedInBy: null,
     finishPhotoUpdatedAt: null,
+    gameResult: null,
     room: {
       id: randomUUID(),
       name: 'El Sótano',

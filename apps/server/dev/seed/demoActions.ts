@@ -6,11 +6,13 @@ import {
   calculateTotalCents,
   DAY_MS,
   MINUTE_MS,
+  MINUTE_SECONDS,
   type Booking,
   type Group,
 } from '@escape-room/contract';
 import { definePreparedQuery } from '../../src/database/preparedQuery';
 import { createBooking } from '../../src/features/bookings/createBooking';
+import { replaceGameResult } from '../../src/features/bookings/gameResults';
 import { payShare } from '../../src/features/bookings/groups/payShare';
 import { lockBooking } from '../../src/features/bookings/lockBookings';
 import { buildSlotOpenSql } from '../../src/features/catalog/slotAvailability';
@@ -137,14 +139,19 @@ export async function checkInDemoBooking(
 export async function playDemoGame(
   context: SeedContext,
   gameMasterId: string,
-  options: DemoBookingOptions,
+  { remainingSeconds, ...options }: DemoBookingOptions & { remainingSeconds: number },
 ): Promise<Booking> {
   const { booking } = await bookDemoRoom(context, options);
   await checkInDemoBooking(context, gameMasterId, booking);
   const endsAt = new Date(booking.endsAt);
   context.clock.setCurrentTime(endsAt);
   await context.database.transaction().execute(async (transaction) => {
-    await completeBooking(transaction, await lockBooking(transaction, booking.id), endsAt);
+    const lockedBooking = await lockBooking(transaction, booking.id);
+    await replaceGameResult(transaction, lockedBooking, {
+      hasEscaped: remainingSeconds > 0,
+      durationSeconds: booking.room.durationMin * MINUTE_SECONDS - remainingSeconds,
+    });
+    await completeBooking(transaction, lockedBooking, endsAt);
   });
   return booking;
 }

@@ -5,6 +5,7 @@ import { grantGameMaster } from '../../src/features/checkIns/gameMasterPermissio
 import { resolvePackagePath } from '../../src/packagePath';
 import { DEMO_ACCOUNTS, DEMO_PASSWORD } from './demoAccounts';
 import { createDemoUser, getRelativeTime, type DemoUserIds } from './demoActions';
+import { seedEscapeRate } from './seedEscapeRate';
 import { seedPlayerHistory } from './seedPlayerHistory';
 import { seedReviews } from './seedReviews';
 import { seedTodayBookings } from './seedTodayBookings';
@@ -70,6 +71,7 @@ export function seedDemoData(dependencies: SeedDependencies): Promise<void> {
     );
     const userIds = await seedUsers(context);
     await seedReviews(context, userIds);
+    await seedEscapeRate(context, userIds);
     await seedPlayerHistory(context, userIds);
     await seedTodayBookings(context, userIds);
     clock.setCurrentTime(context.currentTime);

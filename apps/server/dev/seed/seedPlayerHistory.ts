@@ -28,19 +28,25 @@ async function seedPastBookings(
   context: SeedContext,
   { playerId: userId, gameMasterId }: DemoUserIds,
 ): Promise<void> {
-  const playRoom = (roomKey: string, players: number, dayOffset: number): Promise<Booking> =>
+  const playRoom = (
+    roomKey: string,
+    players: number,
+    dayOffset: number,
+    remainingSeconds: number,
+  ): Promise<Booking> =>
     playDemoGame(context, gameMasterId, {
       userId,
       roomKey,
       players,
       earliestStart: getRelativeTime(context, dayOffset),
+      remainingSeconds,
     });
 
-  await saveReview(context, userId, (await playRoom('dama-de-blanco', 2, -21)).id, {
+  await saveReview(context, userId, (await playRoom('dama-de-blanco', 2, -21, 0)).id, {
     stars: 5,
     text: 'Fuimos de a dos y no nos soltamos la mano. ¡Volvería mañana!',
   });
-  await saveReview(context, userId, (await playRoom('base-antartica', 4, -13)).id, {
+  await saveReview(context, userId, (await playRoom('base-antartica', 4, -13, 94)).id, {
     stars: 4,
     text: 'Nos trabamos con la radio, pero el final vale la pena.',
   });
@@ -53,7 +59,7 @@ async function seedPastBookings(
   await cancelBooking(context, userId, cancelledBooking.id);
   await markAllNotificationsRead(context.database, userId);
 
-  const unreviewedBooking = await playRoom('tango-de-medianoche', 4, -2);
+  const unreviewedBooking = await playRoom('tango-de-medianoche', 4, -2, 775);
   const photoBytes = await sharp(resolvePackagePath('dev/seed/finishPhoto.svg')).jpeg().toBuffer();
   await saveFinishPhoto(context, gameMasterId, unreviewedBooking.id, photoBytes);
 }

@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { MINUTE_SECONDS } from '@escape-room/contract';
 import Papa from 'papaparse';
 import { saveReview } from '../../src/features/reviews/saveReview';
 import { resolvePackagePath } from '../../src/packagePath';
@@ -25,6 +26,7 @@ export async function seedReviews(
       roomKey,
       players: 4,
       earliestStart: getRelativeTime(context, -ageDays),
+      remainingSeconds: review.stars * MINUTE_SECONDS,
     });
     await saveReview(context, userId, booking.id, review);
   }

@@ -53,6 +53,7 @@ describe('scan', () => {
         checkedInAt: '2027-01-11T15:00:00.000Z',
         checkedInBy: gameMaster.id,
         finishPhotoUpdatedAt: null,
+        gameResult: null,
         room: booking.room,
         venue: { id: booking.venue.id, name: booking.venue.name, timeZone: booking.venue.timeZone },
       },

@@ -13,6 +13,7 @@ import {
 } from '../support/bookings';
 import { createCheckedInGame, createTestGame, createTestJpeg } from '../support/checkIns';
 import {
+  createOffsetSlot,
   createTestRoom,
   createTestSlot,
   createTestUser,
@@ -340,8 +341,7 @@ export const ROUTE_CASES = {
     OWNER_ONLY,
     async (server) => {
       const { user, booking, slot } = await createConfirmedBooking(server);
-      const startsAt = addMilliseconds(slot.startsAt, 2 * HOUR_MS);
-      const { id: slotId } = await createTestSlot(server, { room: slot.room, startsAt });
+      const { id: slotId } = await createOffsetSlot(server, slot, HOUR_MS);
       return { caller: user, params: { id: booking.id }, body: { slotId } };
     },
   ],
@@ -354,6 +354,12 @@ export const ROUTE_CASES = {
     SIGNED_URL_ONLY,
     buildBookingRequest(createConfirmedBooking, { params: { language: 'es' }, isSigned: true }),
   ],
+  'GET /bookings/:id/calendar-url': [OWNER_ONLY, buildBookingRequest(createConfirmedBooking)],
+  'GET /bookings/:id/ticket/:language.ics': [
+    SIGNED_URL_ONLY,
+    buildBookingRequest(createConfirmedBooking, { params: { language: 'es' }, isSigned: true }),
+  ],
+  'GET /me/game-totals': [OWN_DATA, buildUserRequest()],
   'GET /payments/:id': [
     OWNER_ONLY,
     async (server) => {
@@ -408,6 +414,17 @@ export const ROUTE_CASES = {
         headers: createKeyHeader(),
         body: { qrPayload: booking.qrPayload, bookingId: undefined },
         privateValues: [booking.id],
+      };
+    },
+  ],
+  'PUT /gm/bookings/:id/game-result': [
+    OWN_VENUE_ONLY,
+    async (server) => {
+      const { gameMaster, booking } = await createCheckedInGame(server);
+      return {
+        caller: gameMaster,
+        params: { id: booking.id },
+        body: { hasEscaped: true, durationSeconds: 2825 },
       };
     },
   ],

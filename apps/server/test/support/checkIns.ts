@@ -34,6 +34,13 @@ export async function createCheckedInGame(server, options = {}) {
   return game;
 }
 
+export function recordGameResult({ gameMaster, booking }, hasEscaped, durationSeconds = 3600) {
+  return gameMaster.api.put(`/gm/bookings/${booking.id}/game-result`, {
+    hasEscaped,
+    durationSeconds,
+  });
+}
+
 export function createTestJpeg(width = 64, height = 48) {
   return sharp({ create: { width, height, channels: 3, background: 'teal' } })
     .jpeg()

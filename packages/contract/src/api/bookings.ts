@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { BOOKING_STATUSES } from '../domain/bookingStatus';
-import { MIN_PLAYER_COUNT, MIN_SHARE_COUNT } from '../domain/limits';
+import { MAX_GAME_DURATION_SECONDS, MIN_PLAYER_COUNT, MIN_SHARE_COUNT } from '../domain/limits';
 import { roomReferenceSchema, venueSchema } from './catalog';
 import { defineEndpoint } from './endpoint';
 import { groupSchema } from './groups';
@@ -15,6 +15,19 @@ import {
   signedUrlSchema,
 } from './primitives';
 import { ownReviewSchema } from './reviews';
+
+export const gameResultSchema = z.object({
+  hasEscaped: z.boolean(),
+  durationSeconds: z.int().min(1).max(MAX_GAME_DURATION_SECONDS),
+});
+export type GameResult = z.infer<typeof gameResultSchema>;
+
+const gameTotalsSchema = z.object({
+  resultCount: z.int(),
+  escapeCount: z.int(),
+  bestDurationSeconds: z.int().nullable().describe('Of the fastest escape'),
+});
+export type GameTotals = z.infer<typeof gameTotalsSchema>;
 
 export const bookingSchema = z.object({
   id: idSchema,
@@ -39,6 +52,7 @@ export const bookingSchema = z.object({
     )
     .describe('What a cancellation returns, or has returned, to each balance'),
   finishPhotoUpdatedAt: instantSchema.nullable(),
+  gameResult: gameResultSchema.nullable(),
   review: ownReviewSchema.nullable().describe("The caller's review of this booking"),
   room: roomReferenceSchema,
   venue: venueSchema,
@@ -121,6 +135,21 @@ export const bookingEndpoints = {
     access: 'user',
     params: idParamsSchema,
     response: signedUrlSchema,
+  }),
+  getCalendarUrl: defineEndpoint({
+    method: 'GET',
+    path: '/bookings/:id/calendar-url',
+    summary: 'Get a signed URL of the iCalendar file',
+    access: 'user',
+    params: idParamsSchema,
+    response: signedUrlSchema,
+  }),
+  getGameTotals: defineEndpoint({
+    method: 'GET',
+    path: '/me/game-totals',
+    summary: 'Total the game results of the bookings that the caller made or paid a share of',
+    access: 'user',
+    response: gameTotalsSchema,
   }),
   getFinishPhotoUrl: defineEndpoint({
     method: 'GET',

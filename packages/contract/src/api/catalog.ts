@@ -1,6 +1,11 @@
 import * as z from 'zod';
 import { COUNTRY_CONFIG, type CountryCode } from '../domain/countries';
-import { MAX_PLAYER_COUNT, MAX_SEARCH_TEXT_LENGTH, MIN_PLAYER_COUNT } from '../domain/limits';
+import {
+  MAX_PLAYER_COUNT,
+  MAX_SEARCH_TEXT_LENGTH,
+  MIN_ESCAPE_RATE_RESULT_COUNT,
+  MIN_PLAYER_COUNT,
+} from '../domain/limits';
 import { defineEndpoint } from './endpoint';
 import {
   centsSchema,
@@ -57,6 +62,10 @@ const roomSchema = z.object({
   thumbnailUrl: z.string().nullable().describe('The first photo at card size'),
   ratingAvg: z.number(),
   ratingCount: z.int(),
+  escapeRate: z
+    .number()
+    .nullable()
+    .describe(`From 0 to 1; null below ${MIN_ESCAPE_RATE_RESULT_COUNT} game results`),
   active: z.boolean(),
   venue: venueSchema,
 });

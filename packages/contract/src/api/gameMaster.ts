@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { bookingSchema } from './bookings';
+import { bookingSchema, gameResultSchema } from './bookings';
 import { venueSchema } from './catalog';
 import { defineEndpoint } from './endpoint';
 import {
@@ -21,6 +21,7 @@ const gameMasterBookingSchema = bookingSchema
     endsAt: true,
     players: true,
     finishPhotoUpdatedAt: true,
+    gameResult: true,
     room: true,
   })
   .extend({
@@ -69,6 +70,15 @@ export const gameMasterEndpoints = {
     requiresIdempotencyKey: true,
     body: checkInRequestSchema,
     response: checkInResultSchema,
+  }),
+  saveGameResult: defineEndpoint({
+    method: 'PUT',
+    path: '/gm/bookings/:id/game-result',
+    summary: 'Record or correct the result of a checked-in or completed booking',
+    access: 'gameMaster',
+    params: idParamsSchema,
+    body: gameResultSchema,
+    response: gameMasterBookingSchema,
   }),
   createFinishPhotoUploadUrl: defineEndpoint({
     method: 'POST',

@@ -1,5 +1,6 @@
 export const SECOND_MS = 1000;
-export const MINUTE_MS = 60 * SECOND_MS;
+export const MINUTE_SECONDS = 60;
+export const MINUTE_MS = MINUTE_SECONDS * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 const MEBIBYTE = 1024 * 1024;
@@ -29,6 +30,8 @@ export const CHECK_IN_GRACE_PERIOD_MS = 60 * MINUTE_MS;
 /** A Game Master's day starts and ends at this hour, in the venue's time zone. */
 export const VENUE_DAY_START_HOUR = 6;
 export const FINISH_PHOTO_MAX_SIDE_PX = 1600;
+export const MAX_GAME_DURATION_SECONDS = MAX_ROOM_DURATION_MIN * MINUTE_SECONDS;
+export const MIN_ESCAPE_RATE_RESULT_COUNT = 10;
 
 export const MAX_STAR_COUNT = 5;
 export const MAX_REVIEW_LENGTH = 1000;

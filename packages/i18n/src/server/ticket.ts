@@ -3,6 +3,7 @@ import type { Translations } from '../translations';
 const en = {
   formatDocumentTitle: (code: string): string => `Ticket ${code}`,
   formatFileName: (code: string): string => `ticket-${code}.pdf`,
+  formatEventTitle: (roomName: string): string => `Escape room: ${roomName}`,
   instructions: 'Show this code at the door. It covers your group.',
   labels: {
     code: 'Code',
@@ -31,6 +32,7 @@ const en = {
 const es: Translations<typeof en> = {
   formatDocumentTitle: (code) => `Entrada ${code}`,
   formatFileName: (code) => `entrada-${code}.pdf`,
+  formatEventTitle: (roomName) => `Sala de escape: ${roomName}`,
   instructions: 'Mostrá este código al llegar. Vale para todo el grupo.',
   labels: {
     code: 'Código',

@@ -28,8 +28,8 @@ function saveFile(objectUrl: string, fileName: string): ShareResult {
 export const shareSheet: ShareSheet = {
   shareText: async (text) => (await openShareSheet({ text })) ?? copyText(text),
 
-  async shareFile({ fileName, uri }, mimeType) {
+  async shareFile({ fileName, uri }, mimeType, text) {
     const file = new File([await readCachedBlob(fileName)], fileName, { type: mimeType });
-    return (await openShareSheet({ files: [file] })) ?? saveFile(uri, fileName);
+    return (await openShareSheet({ files: [file], text })) ?? saveFile(uri, fileName);
   },
 };

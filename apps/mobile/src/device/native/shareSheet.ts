@@ -9,6 +9,10 @@ async function openShareSheet(options: ShareOptions): Promise<ShareResult> {
 
 export const shareSheet: ShareSheet = {
   shareText: (text) => openShareSheet({ message: text }),
-  shareFile: async ({ fileName }, mimeType) =>
-    openShareSheet({ url: await createSharedCopy(fileName), type: mimeType }),
+  shareFile: async ({ fileName }, mimeType, message) =>
+    openShareSheet({
+      url: await createSharedCopy(fileName),
+      type: mimeType,
+      ...(message && { message }),
+    }),
 };

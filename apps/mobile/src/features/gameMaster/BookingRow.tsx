@@ -14,6 +14,7 @@ import { spacing } from '../../ui/theme';
 import { BookingSummary } from './BookingSummary';
 import type { Upload } from './createUploadQueue';
 import { FinishPhotoButton } from './FinishPhotoButton';
+import { GameResultButton } from './GameResultButton';
 import { UploadStatus } from './UploadStatus';
 
 const BADGE_PROPS_BY_STATUS = {
@@ -28,6 +29,7 @@ interface BookingRowProps {
   currentTime: Date;
   isVenueShown: boolean;
   onCheckIn: () => void;
+  onEditGameResult: () => void;
 }
 
 export function BookingRow({
@@ -36,6 +38,7 @@ export function BookingRow({
   currentTime,
   isVenueShown,
   onCheckIn,
+  onEditGameResult,
 }: BookingRowProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
@@ -77,7 +80,12 @@ export function BookingRow({
         </View>
       </View>
       <BookingSummary booking={booking} />
-      <View style={styles.action}>{renderAction()}</View>
+      <View style={styles.action}>
+        {status !== 'confirmed' && (
+          <GameResultButton gameResult={booking.gameResult} onPress={onEditGameResult} />
+        )}
+        {renderAction()}
+      </View>
     </View>
   );
 }
@@ -86,5 +94,5 @@ const styles = StyleSheet.create({
   row: { paddingTop: spacing.md, paddingBottom: spacing.lg },
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   venue: { flex: 1 },
-  action: { marginTop: spacing.sm },
+  action: { gap: spacing.sm, marginTop: spacing.sm },
 });

@@ -15,6 +15,7 @@ import { PagedList } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';
 import { Skeleton } from '../../ui/Skeleton';
 import { BookingRow } from './BookingRow';
+import { GameResultSheet } from './GameResultSheet';
 import { ManualCheckInDialog } from './ManualCheckInDialog';
 import { PanelHeader } from './PanelHeader';
 import { useUploadQueue } from './UploadQueueProvider';
@@ -32,6 +33,7 @@ export function GameMasterPanelScreen({
   const { subscribe, getUploads } = useUploadQueue();
   const uploads = useSyncExternalStore(subscribe, getUploads);
   const [selectedBooking, setSelectedBooking] = useState<GameMasterBooking | null>(null);
+  const [resultBooking, setResultBooking] = useState<GameMasterBooking | null>(null);
   const bookings = query.data?.pages.flatMap(({ items }) => items) ?? [];
 
   return (
@@ -59,6 +61,7 @@ export function GameMasterPanelScreen({
             currentTime={currentTime}
             isVenueShown={gmVenueIds.length > 1}
             onCheckIn={() => setSelectedBooking(booking)}
+            onEditGameResult={() => setResultBooking(booking)}
           />
         )}
         emptyState={
@@ -72,6 +75,9 @@ export function GameMasterPanelScreen({
       />
       {selectedBooking && (
         <ManualCheckInDialog booking={selectedBooking} onClose={() => setSelectedBooking(null)} />
+      )}
+      {resultBooking && (
+        <GameResultSheet booking={resultBooking} onClose={() => setResultBooking(null)} />
       )}
     </Screen>
   );

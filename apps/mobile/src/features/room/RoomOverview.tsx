@@ -1,4 +1,5 @@
 import { MAX_DIFFICULTY, type Room } from '@escape-room/contract';
+import DoorOpen from 'lucide-react-native/icons/door-open';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Timer from 'lucide-react-native/icons/timer';
 import Users from 'lucide-react-native/icons/users';
@@ -63,6 +64,14 @@ export function RoomOverview({ room, isPlayed, children }: RoomOverviewProps): R
             </Text>
           </View>
         ))}
+        {room.escapeRate !== null && (
+          <View style={styles.escapeRate}>
+            <Icon icon={DoorOpen} color="textMuted" />
+            <Text variant="small" style={styles.escapeRateLabel}>
+              {t('gameResults.escapeRate', { percentage: Math.round(room.escapeRate * 100) })}
+            </Text>
+          </View>
+        )}
       </View>
       <View style={styles.description}>
         <Text>{room.description[language]}</Text>
@@ -95,5 +104,13 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
   },
   fact: { flexGrow: 1, alignItems: 'center', gap: spacing.xs },
+  escapeRate: {
+    width: '100%',
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    marginTop: spacing.xs,
+  },
+  escapeRateLabel: { flexShrink: 1 },
   description: { marginBottom: -spacing.sm },
 }));

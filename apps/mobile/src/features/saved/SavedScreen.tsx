@@ -11,6 +11,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { PagedList } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';
 import { SegmentedTabs } from '../../ui/SegmentedTabs';
+import { PlayedTotals } from './PlayedTotals';
 import { SavedRoomRow } from './SavedRoomRow';
 
 const SAVED_LISTS: SavedList[] = ['favourites', 'played'];
@@ -37,6 +38,7 @@ export function SavedScreen({ navigation, route }: TabScreenProps<'Saved'>): Rea
       <PagedList
         key={list}
         query={roomsQuery}
+        header={list === 'played' ? <PlayedTotals /> : undefined}
         renderItem={(room) => (
           <SavedRoomRow
             room={room}

@@ -17,7 +17,7 @@ import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
 import { CancellationSection } from './CancellationSection';
 import { FinishPayingButton } from './FinishPayingButton';
-import { FinishPhoto } from './FinishPhoto';
+import { GameRecap } from './GameRecap';
 import { GameSection } from './GameSection';
 import { PaymentSection } from './PaymentSection';
 import { PdfActions } from './PdfActions';
@@ -49,7 +49,7 @@ export function BookingDetailScreen({
     );
   }
 
-  const { groupId, finishPhotoUpdatedAt, room } = booking;
+  const { groupId, room } = booking;
   const status = getBookingStatus(booking, currentTime);
   const isReleased = status === 'cancelled' || status === 'expired';
   const ownPayer = booking.payers.find((payer) => payer.userId === userId);
@@ -98,9 +98,7 @@ export function BookingDetailScreen({
           message={t('booking.refunded', { amount: formatMoney(ownPayer.amountCents, language) })}
         />
       )}
-      {finishPhotoUpdatedAt !== null && (
-        <FinishPhoto booking={booking} updatedAt={finishPhotoUpdatedAt} />
-      )}
+      <GameRecap booking={booking} />
       <Ticket booking={booking} currentTime={currentTime} />
       {isBookingPaid(status) && <PdfActions booking={booking} />}
       <GameSection booking={booking} />

@@ -36,9 +36,12 @@ function UncroppedPhoto({ uri }: { uri: string }): ReactElement {
 export function FinishPhoto({
   booking,
   updatedAt,
+  resultMessage,
 }: {
   booking: Booking;
   updatedAt: string;
+  /** Shared together with the photo. */
+  resultMessage?: string;
 }): ReactElement {
   const { t } = useTranslation();
   const file = describeFinishPhoto(booking, updatedAt);
@@ -52,8 +55,8 @@ export function FinishPhoto({
         <Button
           variant="secondary"
           icon={Share}
-          label={t('tickets.sharePhoto')}
-          onPress={() => shareFile(file)}
+          label={t(resultMessage ? 'gameResults.shareWithPhoto' : 'tickets.sharePhoto')}
+          onPress={() => shareFile(file, resultMessage)}
         />
       </View>
     );

@@ -13,12 +13,10 @@ import { useMainNavigation } from '../../navigation/routes';
 import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
 import { useToast } from '../../ui/Toast';
+import { ScheduleActions } from './ScheduleActions';
 
-export function GameSection({
-  booking: { room, venue, startsAt, endsAt },
-}: {
-  booking: Booking;
-}): ReactElement {
+export function GameSection({ booking }: { booking: Booking }): ReactElement {
+  const { room, venue, startsAt, endsAt } = booking;
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useMainNavigation();
@@ -41,6 +39,7 @@ export function GameSection({
           end: formatDateTime(endsAt, timeZone, language, 'time'),
         })}
       />
+      <ScheduleActions booking={booking} />
       <ListRow
         role="link"
         icon={MapPin}

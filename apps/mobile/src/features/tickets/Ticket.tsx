@@ -40,6 +40,8 @@ export function Ticket({
   const { room, venue, startsAt, code, qrPayload, holdUntil } = booking;
   const status = getBookingStatus(booking, currentTime);
   const isPending = status === 'pending_payment';
+  // A game with a result has ended, even while its booking awaits the finish photo.
+  const gameStatus = booking.gameResult ? 'completed' : status;
 
   const header = (
     <>
@@ -70,7 +72,7 @@ export function Ticket({
 
   return (
     <TicketFrame header={header}>
-      {qrPayload !== null && status !== 'completed' && (
+      {qrPayload !== null && gameStatus !== 'completed' && (
         <QrCode payload={qrPayload} accessibilityLabel={t('tickets.qrCode', { code })} />
       )}
       {isPending && holdUntil !== null && (
@@ -90,7 +92,7 @@ export function Ticket({
       </View>
       <Text variant="small" color="textMuted" align="center">
         {t(
-          `tickets.statusHints.${isPending && booking.groupId !== null ? 'pendingGroup' : status}`,
+          `tickets.statusHints.${isPending && booking.groupId !== null ? 'pendingGroup' : gameStatus}`,
         )}
       </Text>
     </TicketFrame>

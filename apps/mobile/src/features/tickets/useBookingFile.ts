@@ -50,12 +50,12 @@ export function useBookingFileLoader(): (file: BookingFile) => Promise<CachedFil
   );
 }
 
-export function useBookingFileSharing(): (file: BookingFile) => Promise<void> {
+export function useBookingFileSharing(): (file: BookingFile, message?: string) => Promise<void> {
   const { shareSheet } = useDeviceServices();
   const loadFile = useBookingFileLoader();
   const reportShareResult = useShareFeedback();
-  return (file) =>
+  return (file, message) =>
     reportShareResult(
-      loadFile(file).then((cachedFile) => shareSheet.shareFile(cachedFile, file.mimeType)),
+      loadFile(file).then((cachedFile) => shareSheet.shareFile(cachedFile, file.mimeType, message)),
     );
 }

@@ -5,6 +5,7 @@ import { postBalanceEntry } from '../ledger/postBalanceEntry';
 import { createNotifications } from '../notifications/createNotifications';
 import { sumAmountsByUser, type Contribution } from './contributions';
 import { enqueueBookingRelease } from './enqueueBookingRelease';
+import { deleteGameResult } from './gameResults';
 import { listUnpaidMemberIds } from './groups/members';
 import { cancelActiveClaims } from './groups/shareClaims';
 import { announceCancellationJob } from './jobs';
@@ -78,6 +79,7 @@ export async function closeBooking(
   await notifyParticipants(transaction, booking, status, refunds, currentTime);
   await enqueueBookingRelease(transaction, booking.id);
   if (isBookingPaid(booking.status)) {
+    await deleteGameResult(transaction, booking);
     await enqueueJob(transaction, announceCancellationJob, { bookingId: booking.id });
   }
   return refunds;

@@ -11,6 +11,7 @@ import { buildIsoInstantSql } from '../catalog/instantSql';
 import { buildThumbnailUrlSql } from '../catalog/photoUrls';
 import { sumAmounts, sumAmountsByUser, type Contribution } from './contributions';
 import { buildBookingOverdueSql } from './expireHolds';
+import { GAME_RESULT_SQL } from './gameResults';
 import { formatQrPayload } from './ticketCredentials';
 
 /** $1, $2 and $3 of every query that returns a booking or a group. */
@@ -57,6 +58,7 @@ export const COMMON_COLUMNS_SQL = `
 export const BOOKING_COLUMNS_SQL = `${COMMON_COLUMNS_SQL},
   bookings.id, bookings.code, bookings.qr_token, bookings.user_id, bookings.status,
   bookings.ends_at, bookings.created_at, bookings.finish_photo_updated_at,
+  ${GAME_RESULT_SQL} AS game_result,
   (SELECT id FROM booking_groups WHERE booking_id = bookings.id) AS group_id,
   (SELECT json_build_object('id', id, 'userId', user_id, 'roomId', room_id,
       'bookingId', booking_id, 'stars', stars, 'text', text,

@@ -4,6 +4,7 @@ import type { Dependencies } from '../../dependencies';
 import { registerEndpoint } from '../../http/registerEndpoint';
 import { cancelBooking } from './cancelBooking';
 import { createBooking } from './createBooking';
+import { getGameTotals } from './gameResults';
 import { getBooking } from './getBooking';
 import { listBookings } from './listBookings';
 import type { PaymentDependencies } from './payments/PaymentDependencies';
@@ -27,5 +28,8 @@ export function registerBookingRoutes(
   );
   registerEndpoint(server, bookingEndpoints.rescheduleBooking, ({ caller, params, body }) =>
     rescheduleBooking(dependencies, caller.userId, params.id, body.slotId),
+  );
+  registerEndpoint(server, bookingEndpoints.getGameTotals, ({ caller }) =>
+    getGameTotals(dependencies.database, caller.userId),
   );
 }

@@ -1,4 +1,4 @@
-import type { Room } from '@escape-room/contract';
+import { MIN_ESCAPE_RATE_RESULT_COUNT, type Room } from '@escape-room/contract';
 import { definePreparedQuery } from '../../database/preparedQuery';
 import type { Dependencies } from '../../dependencies';
 import { createNotFoundError } from '../../http/ApiError';
@@ -11,6 +11,8 @@ const selectRoom = definePreparedQuery<
   'select_room_with_venue',
   `SELECT rooms.id, venue_id, rooms.name, type, difficulty, duration_min, min_players, max_players,
      price_per_player_cents, currency, photo_hashes, rating_avg, rating_count, active,
+     (SELECT escape_count::double precision / result_count FROM room_game_totals
+       WHERE room_id = rooms.id AND result_count >= ${MIN_ESCAPE_RATE_RESULT_COUNT}) AS escape_rate,
      json_build_object('es', description_es, 'en', description_en) AS description,
      json_build_object(
        'id', venues.id, 'name', venues.name, 'city', venues.city, 'country', country,

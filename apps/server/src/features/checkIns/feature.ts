@@ -7,6 +7,7 @@ import { checkInBooking } from './checkInBooking';
 import { completeOverdueBookings } from './completeBooking';
 import { registerFinishPhotoRoutes } from './finishPhotoRoutes';
 import { listTodayBookings } from './queries';
+import { saveGameResult } from './saveGameResult';
 
 export function createCheckInsFeature(
   dependencies: Dependencies<'database' | 'config' | 'clock' | 'fileStorage' | 'logger'>,
@@ -18,6 +19,9 @@ export function createCheckInsFeature(
       );
       registerEndpoint(server, gameMasterEndpoints.checkIn, ({ caller, body, idempotentRequest }) =>
         checkInBooking(dependencies, caller, body, idempotentRequest),
+      );
+      registerEndpoint(server, gameMasterEndpoints.saveGameResult, ({ caller, params, body }) =>
+        saveGameResult(dependencies, caller, params.id, body),
       );
       registerFinishPhotoRoutes(server, dependencies);
     },

@@ -12,6 +12,7 @@ import * as z from 'zod';
 import type { Database } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
 import { createPage, decodeCursor } from '../../http/pagination';
+import { GAME_RESULT_SQL } from '../bookings/gameResults';
 import { buildUserNameSql, ROOM_AND_VENUE_JOINS_SQL } from '../bookings/queries';
 import { buildIsoInstantSql } from '../catalog/instantSql';
 import { getThumbnailUrl } from '../catalog/photoUrls';
@@ -29,6 +30,7 @@ const SELECT_BOOKINGS_SQL = sql.raw(`
     ${buildIsoInstantSql('bookings.ends_at')} AS ends_at,
     ${buildIsoInstantSql('bookings.checked_in_at')} AS checked_in_at,
     ${buildIsoInstantSql('bookings.finish_photo_updated_at')} AS finish_photo_updated_at,
+    ${GAME_RESULT_SQL} AS game_result,
     ${buildUserNameSql('bookings.user_id')} AS booker_name, rooms.photo_hashes,
     json_build_object('id', rooms.id, 'name', rooms.name, 'type', rooms.type, 'durationMin',
       (extract(epoch FROM bookings.ends_at - bookings.starts_at) / 60)::integer) AS room,

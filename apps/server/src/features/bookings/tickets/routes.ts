@@ -1,4 +1,10 @@
-import { bookingEndpoints, idParamsSchema, isBookingPaid, LANGUAGES } from '@escape-room/contract';
+import {
+  bookingEndpoints,
+  idParamsSchema,
+  isBookingPaid,
+  LANGUAGES,
+  type SignedUrl,
+} from '@escape-room/contract';
 import type { FastifyInstance } from 'fastify';
 import * as z from 'zod';
 import type { Database } from '../../../database/connection';
@@ -10,12 +16,15 @@ import { createSignedUrl } from '../../../http/signedUrl';
 import { findRecipient } from '../../users/queries';
 import { assertTicketHolder } from '../ticketHolders';
 import { getTicket, type Ticket } from './queries';
+import { renderCalendarFile } from './renderCalendarFile';
 import { getTicketPdf } from './ticketPdf';
+
+type FileExtension = 'pdf' | 'ics';
 
 const downloadParamsSchema = idParamsSchema.extend({ language: z.enum(LANGUAGES) });
 
-function getDownloadPath(bookingId: string, language: string): string {
-  return `/bookings/${bookingId}/ticket/${language}.pdf`;
+function getDownloadPath(bookingId: string, language: string, extension: FileExtension): string {
+  return `/bookings/${bookingId}/ticket/${language}.${extension}`;
 }
 
 async function getPaidTicket(database: Database, bookingId: string): Promise<Ticket> {
@@ -34,15 +43,39 @@ export function registerTicketRoutes(
   dependencies: Dependencies<'database' | 'clock' | 'config' | 'fileStorage' | 'logger'>,
 ): void {
   const { database } = dependencies;
-  registerEndpoint(server, bookingEndpoints.getPdfUrl, async ({ caller, params }) => {
-    await assertTicketHolder(database, params.id, caller.userId);
-    const ticket = await getPaidTicket(database, params.id);
-    const recipient = await findRecipient(database, caller.userId);
+
+  async function createDownloadUrl(
+    userId: string,
+    bookingId: string,
+    extension: FileExtension,
+  ): Promise<SignedUrl> {
+    await assertTicketHolder(database, bookingId, userId);
+    const { id } = await getPaidTicket(database, bookingId);
+    const recipient = await findRecipient(database, userId);
     if (!recipient) throw new ApiError('unauthorized', 'account was deleted');
-    return createSignedUrl(dependencies, 'GET', getDownloadPath(ticket.id, recipient.language));
-  });
+    return createSignedUrl(dependencies, 'GET', getDownloadPath(id, recipient.language, extension));
+  }
+
+  registerEndpoint(server, bookingEndpoints.getPdfUrl, ({ caller, params }) =>
+    createDownloadUrl(caller.userId, params.id, 'pdf'),
+  );
+  registerEndpoint(server, bookingEndpoints.getCalendarUrl, ({ caller, params }) =>
+    createDownloadUrl(caller.userId, params.id, 'ics'),
+  );
   server.get(
-    getDownloadPath(':id', ':language'),
+    getDownloadPath(':id', ':language', 'ics'),
+    { config: { access: 'signedUrl' } },
+    async (request, reply) => {
+      const { id, language } = parseInput(downloadParamsSchema, request.params, 'params');
+      const ticket = await getPaidTicket(database, id);
+      return reply
+        .type('text/calendar; charset=utf-8')
+        .header('content-disposition', `inline; filename="${ticket.code}.ics"`)
+        .send(renderCalendarFile(dependencies, ticket, language));
+    },
+  );
+  server.get(
+    getDownloadPath(':id', ':language', 'pdf'),
     { config: { access: 'signedUrl' } },
     async (request, reply) => {
       const { id, language } = parseInput(downloadParamsSchema, request.params, 'params');

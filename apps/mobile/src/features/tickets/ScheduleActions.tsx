@@ -1,0 +1,64 @@
+import { bookingEndpoints, canRescheduleBooking, type Booking } from '@escape-room/contract';
+import { formatDateTime } from '@escape-room/i18n';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServerTime } from '../../api/serverTime';
+import { useApiMutation } from '../../api/useApiMutation';
+import { useDeviceServices } from '../../device/useDeviceServices';
+import { useErrorTranslator } from '../../i18n/useErrorTranslator';
+import { useLanguage } from '../../i18n/useLanguage';
+import { useMainNavigation } from '../../navigation/routes';
+import { useUserId } from '../../session/sessionContext';
+import { ListRow } from '../../ui/ListRow';
+import { useToast } from '../../ui/Toast';
+
+/** Renders nothing unless the booking is confirmed and its game has not ended. */
+export function ScheduleActions({ booking }: { booking: Booking }): ReactElement | null {
+  const { id, status, endsAt, cancellationDeadline, venue } = booking;
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const navigation = useMainNavigation();
+  const currentTime = useServerTime();
+  const { linkOpener } = useDeviceServices();
+  const showToast = useToast();
+  const translateError = useErrorTranslator();
+  const isBooker = booking.userId === useUserId();
+  // The browser passes the file to the calendar; the iOS share sheet does not list Calendar.
+  const calendarRequest = useApiMutation(bookingEndpoints.getCalendarUrl, {
+    onSuccess: ({ url }) => linkOpener.openUrl(url),
+    onError: (error) => showToast(translateError(error)),
+  });
+
+  function openCalendarFile(): void {
+    if (!calendarRequest.isPending) calendarRequest.mutate({ params: { id } });
+  }
+
+  if (status !== 'confirmed' || currentTime >= new Date(endsAt)) return null;
+  return (
+    <>
+      <ListRow
+        role="link"
+        icon={CalendarPlus}
+        label={t('tickets.addToCalendar')}
+        onPress={openCalendarFile}
+      />
+      {isBooker && canRescheduleBooking(status, new Date(cancellationDeadline), currentTime) && (
+        <ListRow
+          icon={CalendarClock}
+          label={t('reschedule.title')}
+          description={t('reschedule.deadline', {
+            deadline: formatDateTime(
+              cancellationDeadline,
+              venue.timeZone,
+              language,
+              'shortDateTime',
+            ),
+          })}
+          onPress={() => navigation.navigate('Reschedule', { bookingId: id })}
+        />
+      )}
+    </>
+  );
+}
