@@ -23,9 +23,11 @@ export async function serveApp(
   });
   const workers = await jobRunner.startWorkers();
 
+  let isShuttingDown = false;
   const shutdown = closeWithGrace(
     { delay: SHUTDOWN_TIMEOUT_MS, logger, skip: [...STOP_SIGNALS] },
     async ({ err }) => {
+      isShuttingDown = true;
       if (err) logger.fatal({ err }, 'uncaught error');
       logger.info('shutting down');
       // close() would wait for the keep-alive timeout of each connection that is busy now.
@@ -34,6 +36,10 @@ export async function serveApp(
       await pool.end();
     },
   );
+  // A process without workers would still pass its health checks. The rejection makes it exit.
+  void workers.endPromise.then(() => {
+    if (!isShuttingDown) throw new Error('a worker pool ended before shutdown');
+  });
   // closeWithGrace aborts on a second signal. A signal to the process group arrives twice, because
   // npm forwards its own.
   void new Promise((resolve) => {

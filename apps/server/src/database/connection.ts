@@ -22,8 +22,10 @@ export interface DatabaseConnection {
   pool: pg.Pool;
 }
 
-const POOL_SIZE = 10;
+/** Each of the three worker pools holds one connection for LISTEN. */
+const POOL_SIZE = 12;
 const CONNECTION_TIMEOUT_MS = 30 * SECOND_MS;
+const KEEP_ALIVE_DELAY_MS = 10 * SECOND_MS;
 const LOCK_TIMEOUT_MS = 20 * SECOND_MS;
 
 export const DATABASE_PLUGINS = [new CamelCasePlugin({ maintainNestedObjectKeys: true })];
@@ -53,6 +55,9 @@ export function connectToDatabase(databaseUrl: string, logger: Logger): Database
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     lock_timeout: LOCK_TIMEOUT_MS,
+    // Without probes, a query whose database host disappears waits forever.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
   });
   // An error event without a listener terminates the process.
   const logConnectionError = (error: Error): void =>

@@ -6,7 +6,11 @@ const SQL_STATES = {
   unknownDatabase: '3D000',
   undefinedTable: '42P01',
   duplicateDatabase: '42P04',
+  tooManyConnections: '53300',
   lockNotAvailable: '55P03',
+  adminShutdown: '57P01',
+  crashShutdown: '57P02',
+  cannotConnectNow: '57P03',
 } as const;
 
 export function hasSqlState(

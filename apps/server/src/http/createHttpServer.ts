@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { MAX_JSON_BODY_BYTES, SERVER_TIME_HEADER } from '@escape-room/contract';
+import { MAX_JSON_BODY_BYTES, MINUTE_MS, SERVER_TIME_HEADER } from '@escape-room/contract';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from './ApiError';
 import { handleError } from './errorHandler';
+
+/** The time in which a client must send its whole request. Fastify's default is no limit. */
+const REQUEST_TIMEOUT_MS = MINUTE_MS;
 
 export function createHttpServer({
   config,
@@ -17,6 +20,7 @@ export function createHttpServer({
     logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => randomUUID(),
     bodyLimit: MAX_JSON_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: config.trustProxy,
     frameworkErrors: handleError,
     // A request that arrives on an open connection during shutdown is served.

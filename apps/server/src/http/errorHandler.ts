@@ -1,6 +1,7 @@
 import { HTTP_STATUS_BY_ERROR_CODE, type ErrorResponse } from '@escape-room/contract';
 import { commonText } from '@escape-room/i18n/server/common';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isConnectionError } from '../database/isConnectionError';
 import { hasSqlState } from '../database/sqlState';
 import { sendMessagePage } from '../pages/sendMessagePage';
 import { ApiError } from './ApiError';
@@ -27,6 +28,9 @@ function convertToApiError(error: FastifyError, request: FastifyRequest): ApiErr
   }
   if (hasSqlState(error, 'lockNotAvailable')) {
     return new ApiError('service_unavailable', 'database lock timeout');
+  }
+  if (isConnectionError(error)) {
+    return new ApiError('service_unavailable', 'database connection failed');
   }
   return new ApiError('internal_error', `unexpected error in request ${request.id}`);
 }

@@ -1,6 +1,32 @@
+import type { IncomingMessage } from 'node:http';
 import { MAX_IMAGE_BYTES } from '@escape-room/contract';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { Semaphore } from 'async-mutex';
+import { errorCodes, type FastifyInstance, type FastifyRequest } from 'fastify';
 import { ApiError } from './ApiError';
+
+const MAX_BUFFERED_UPLOAD_BYTES = 4 * MAX_IMAGE_BYTES;
+
+/** An upload reserves its declared size. One that does not fit waits, with its body unread. */
+const bufferedBytesSemaphore = new Semaphore(MAX_BUFFERED_UPLOAD_BYTES);
+
+async function readBody(message: IncomingMessage): Promise<Buffer> {
+  const chunks: Buffer[] = [];
+  let byteCount = 0;
+  try {
+    // The socket must stay open for the 413 response.
+    const iterator: AsyncIterable<Buffer> = message.iterator({ destroyOnReturn: false });
+    for await (const chunk of iterator) {
+      byteCount += chunk.length;
+      if (byteCount > MAX_IMAGE_BYTES) break;
+      chunks.push(chunk);
+    }
+  } catch (cause) {
+    throw new ApiError('invalid_image', 'body must be complete', { cause });
+  }
+  if (byteCount > MAX_IMAGE_BYTES) throw new errorCodes.FST_ERR_CTP_BODY_TOO_LARGE();
+  if (byteCount === 0) throw new ApiError('invalid_image', 'body must not be empty');
+  return Buffer.concat(chunks);
+}
 
 /** Registers a PUT, authorized by a signed URL, whose body is read as bytes of any Content-Type. */
 export function registerImageUpload(
@@ -10,16 +36,23 @@ export function registerImageUpload(
 ): void {
   server.register((scope, _options, done) => {
     scope.removeAllContentTypeParsers();
-    scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, onParsed) =>
-      onParsed(null, body),
-    );
+    scope.addContentTypeParser('*', (_request, _body, onParsed) => onParsed(null));
+    scope.addHook('onError', (request, reply, _error, onHandled) => {
+      // A partly read body makes the connection unusable for another request.
+      if (request.raw.readableDidRead && !request.raw.readableEnded)
+        reply.header('connection', 'close');
+      onHandled();
+    });
     scope.put(
       path,
       { config: { access: 'signedUrl' }, bodyLimit: MAX_IMAGE_BYTES },
       async (request, reply) => {
-        if (!Buffer.isBuffer(request.body))
-          throw new ApiError('invalid_image', 'body must not be empty');
-        await handleUpload(request.body, request);
+        const byteCount = Number(request.headers['content-length']) || MAX_IMAGE_BYTES;
+        if (byteCount > MAX_IMAGE_BYTES) throw new errorCodes.FST_ERR_CTP_BODY_TOO_LARGE();
+        await bufferedBytesSemaphore.runExclusive(
+          async () => handleUpload(await readBody(request.raw), request),
+          byteCount,
+        );
         return reply.code(204).send();
       },
     );

@@ -1,8 +1,12 @@
 import { MAX_IMAGE_PIXELS } from '@escape-room/contract';
+import { Mutex } from 'async-mutex';
 import sharp from 'sharp';
 import { ApiError } from '../http/ApiError';
 
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
+
+/** A progressive JPEG, an interlaced PNG or a WebP is decoded whole: hundreds of MB at the limit. */
+const decoderMutex = new Mutex();
 
 // Each upload is decoded once, so the libvips operation cache would only retain memory.
 sharp.cache(false);
@@ -20,12 +24,14 @@ export async function convertPhoto(imageBytes: Buffer, maxSidePx: number): Promi
         `image must have at most ${MAX_IMAGE_PIXELS} pixels; received ${width}x${height}`,
       );
     }
-    return await sharp(imageBytes)
-      .autoOrient()
-      .resize(maxSidePx, maxSidePx, { fit: 'inside', withoutEnlargement: true })
-      .flatten({ background: 'white' })
-      .jpeg()
-      .toBuffer();
+    return await decoderMutex.runExclusive(() =>
+      sharp(imageBytes)
+        .autoOrient()
+        .resize(maxSidePx, maxSidePx, { fit: 'inside', withoutEnlargement: true })
+        .flatten({ background: 'white' })
+        .jpeg()
+        .toBuffer(),
+    );
   } catch (cause) {
     if (cause instanceof ApiError) throw cause;
     throw new ApiError(

@@ -1,38 +1,39 @@
 import { setTimeout } from 'node:timers/promises';
-import { SECOND_MS } from '@escape-room/contract';
 import {
   Logger as WorkerLogger,
   parseCronItems,
   run,
   runOnce,
+  type CronItem,
   type Job,
-  type Runner,
   type RunnerOptions,
+  type TaskList,
 } from 'graphile-worker';
 import { sql } from 'kysely';
 import pTimeout from 'p-timeout';
+import type { Logger } from 'pino';
 import type { Database } from '../database/connection';
 import type { Dependencies } from '../dependencies';
-import { CRON_EVERY_MINUTE, type JobHandler, type PeriodicJob } from './job';
+import { createQueuePool } from './createQueuePool';
+import { JOB_TIMEOUT_MS, type JobHandler, type PeriodicJob } from './job';
+import { DEFAULT_POLICY, WORKER_POOL_NAMES } from './jobPolicies';
+import { listMaintenanceJobs, unlockStaleJobs } from './queueMaintenance';
 
-const JOB_TIMEOUT_MS = 60 * SECOND_MS;
-const STALE_LOCK_AGE_MS = JOB_TIMEOUT_MS + 30 * SECOND_MS;
-const WORKER_CONCURRENCY = 8;
+const WORKER_COUNT_PER_POOL = 4;
 const DRAIN_POLL_INTERVAL_MS = 20;
 
+interface Workers {
+  /** Resolves when a worker pool has ended, by stop() or by itself. */
+  endPromise: Promise<void>;
+  stop(): Promise<unknown>;
+}
+
 export interface JobRunner {
-  startWorkers(): Promise<Runner>;
+  startWorkers(): Promise<Workers>;
   /** Resolves when no queued job is due or running. */
   drainQueue(): Promise<void>;
   /** Runs every periodic job once, then drains the queue. */
   runAllJobs(): Promise<void>;
-}
-
-/** graphile-worker would keep the jobs of a killed process locked for 4 hours. */
-async function unlockStaleJobs(database: Database): Promise<void> {
-  await sql`SELECT graphile_worker.force_unlock_workers(ARRAY(
-    SELECT DISTINCT locked_by FROM graphile_worker.jobs
-    WHERE locked_at < now() - ${STALE_LOCK_AGE_MS} * interval '1 millisecond'))`.execute(database);
 }
 
 async function hasUnfinishedJob(database: Database, jobNames: string[]): Promise<boolean> {
@@ -43,34 +44,44 @@ async function hasUnfinishedJob(database: Database, jobNames: string[]): Promise
   return rows.length > 0;
 }
 
-export function createJobRunner(
-  { database, pool, logger }: Dependencies<'database' | 'pool' | 'logger'>,
-  jobHandlers: JobHandler[],
-  featurePeriodicJobs: PeriodicJob[],
-): JobRunner {
-  const periodicJobs: PeriodicJob[] = [
-    {
-      name: 'unlock_stale_jobs',
-      cronPattern: CRON_EVERY_MINUTE,
-      runJob: () => unlockStaleJobs(database),
-    },
-    ...featurePeriodicJobs,
-  ];
-  const taskList = Object.fromEntries(
-    [...jobHandlers, ...periodicJobs].map(({ name, runJob }) => [
+function createTaskList(jobHandlers: JobHandler[], logger: Logger): TaskList {
+  return Object.fromEntries(
+    jobHandlers.map(({ name, policy, runJob }) => [
       name,
       async (payload: unknown) => {
         try {
           await pTimeout(runJob(payload), { milliseconds: JOB_TIMEOUT_MS });
         } catch (cause) {
           // graphile-worker stores and logs the message, and that of cause can hold personal data.
-          throw new Error(`job ${name} failed`, { cause });
+          if (!policy.isPermanentError?.(cause)) throw new Error(`job ${name} failed`, { cause });
+          logger.warn({ err: cause, jobName: name }, 'job discarded');
         }
       },
     ]),
   );
+}
+
+function createCronItem({ name, cronPattern, backfillPeriodMs = 0 }: PeriodicJob): CronItem {
+  return {
+    task: name,
+    match: cronPattern,
+    options: { backfillPeriod: backfillPeriodMs, priority: -1, jobKey: name },
+  };
+}
+
+export function createJobRunner(
+  { database, pool, logger }: Dependencies<'database' | 'pool' | 'logger'>,
+  featureJobHandlers: JobHandler[],
+  featurePeriodicJobs: PeriodicJob[],
+): JobRunner {
+  const periodicJobs = [...listMaintenanceJobs(database), ...featurePeriodicJobs];
+  const jobHandlers = [
+    ...featureJobHandlers,
+    ...periodicJobs.map((job) => ({ ...job, policy: DEFAULT_POLICY })),
+  ];
+  const taskList = createTaskList(jobHandlers, logger);
   const options: RunnerOptions = {
-    pgPool: pool,
+    pgPool: createQueuePool(pool),
     taskList,
     noHandleSignals: true,
     logger: new WorkerLogger(() => (level, message, metadata) => {
@@ -94,18 +105,27 @@ export function createJobRunner(
 
   return {
     drainQueue,
-    startWorkers: () =>
-      run({
-        ...options,
-        concurrency: WORKER_CONCURRENCY,
-        parsedCronItems: parseCronItems(
-          periodicJobs.map(({ name, cronPattern, backfillPeriodMs = 0 }) => ({
-            task: name,
-            match: cronPattern,
-            options: { backfillPeriod: backfillPeriodMs, priority: -1, jobKey: name },
-          })),
+    async startWorkers() {
+      const runners = await Promise.all(
+        WORKER_POOL_NAMES.map((poolName) =>
+          run({
+            ...options,
+            concurrency: WORKER_COUNT_PER_POOL,
+            taskList: createTaskList(
+              jobHandlers.filter(({ policy }) => policy.workerPoolName === poolName),
+              logger,
+            ),
+            parsedCronItems: parseCronItems(
+              poolName === DEFAULT_POLICY.workerPoolName ? periodicJobs.map(createCronItem) : [],
+            ),
+          }),
         ),
-      }),
+      );
+      return {
+        endPromise: Promise.race(runners.map(({ promise }) => promise)),
+        stop: () => Promise.allSettled(runners.map((runner) => runner.stop())),
+      };
+    },
     async runAllJobs() {
       for (const { runJob } of periodicJobs) await runJob();
       await drainQueue();

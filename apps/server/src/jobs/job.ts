@@ -1,16 +1,20 @@
+import { SECOND_MS } from '@escape-room/contract';
 import { sql } from 'kysely';
 import type * as z from 'zod';
 import type { Database } from '../database/connection';
+import { DEFAULT_POLICY, type JobPolicy } from './jobPolicies';
 
 /** A payload holds ids, never personal data or secrets: a failed job keeps its payload. */
 export interface JobDefinition<Payload> {
   name: string;
   payloadSchema: z.ZodType<Payload>;
+  policy: JobPolicy;
 }
 
 /** A job runs at least once: it is retried with backoff if runJob rejects or the process dies. */
 export interface JobHandler {
   name: string;
+  policy: JobPolicy;
   runJob: (payload: unknown) => Promise<void>;
 }
 
@@ -23,21 +27,25 @@ export interface PeriodicJob {
   runJob: () => Promise<void>;
 }
 
+/** A run that exceeds it fails but is not aborted, so it can overlap its retry. */
+export const JOB_TIMEOUT_MS = 60 * SECOND_MS;
+
 export const CRON_EVERY_MINUTE = '* * * * *';
 export const CRON_EVERY_HOUR = '0 * * * *';
 
 export function defineJob<Payload>(
   name: string,
   payloadSchema: z.ZodType<Payload>,
+  policy = DEFAULT_POLICY,
 ): JobDefinition<Payload> {
-  return { name, payloadSchema };
+  return { name, payloadSchema, policy };
 }
 
 export function createJobHandler<Payload>(
-  { name, payloadSchema }: JobDefinition<Payload>,
+  { name, payloadSchema, policy }: JobDefinition<Payload>,
   handlePayload: (payload: Payload) => Promise<void>,
 ): JobHandler {
-  return { name, runJob: (payload) => handlePayload(payloadSchema.parse(payload)) };
+  return { name, policy, runJob: (payload) => handlePayload(payloadSchema.parse(payload)) };
 }
 
 /** Pass the transaction that causes the job, so that both commit together. */

@@ -10,6 +10,9 @@ export interface MailMessage extends MailContent {
   attachments?: { filename: string; contentType: string; content: Buffer }[];
 }
 
+/** The mail server replied that the recipient's address does not exist. */
+export class UnknownRecipientError extends Error {}
+
 export interface MailSender {
   sendMail(message: MailMessage): Promise<void>;
 }

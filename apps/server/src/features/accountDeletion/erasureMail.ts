@@ -7,6 +7,7 @@ import * as z from 'zod';
 import type { Transaction } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
 import { defineJob, enqueueJob } from '../../jobs/job';
+import { PLAYER_MAIL_POLICY } from '../../jobs/jobPolicies';
 import { renderMail } from '../../mail/renderMail';
 
 /** With the queue's longest backoff, about 6 hours, the job is gone within 24 hours. */
@@ -21,6 +22,7 @@ interface Recipient {
 export const sendErasureMailJob = defineJob(
   'send_erasure_mail',
   z.object({ encryptedRecipient: z.string() }),
+  PLAYER_MAIL_POLICY,
 );
 
 function deriveEncryptionKey(signingSecret: string): Buffer {

@@ -4,6 +4,7 @@ import * as z from 'zod';
 import type { Dependencies } from '../../dependencies';
 import { consumeRateLimit, type RateLimit } from '../../http/rateLimiter';
 import { defineJob, enqueueJob } from '../../jobs/job';
+import { PLAYER_MAIL_POLICY } from '../../jobs/jobPolicies';
 import { renderMail } from '../../mail/renderMail';
 import { findRecipient, findUserByEmail } from '../users/queries';
 import { createDeletionToken } from './deletionTokens';
@@ -17,6 +18,7 @@ const EMAIL_LIMIT: RateLimit = { name: 'deletion_links_per_email', maxCount: 5, 
 export const mailDeletionLinkJob = defineJob(
   'mail_deletion_link',
   z.object({ userId: idSchema.nullable() }),
+  PLAYER_MAIL_POLICY,
 );
 
 /** Runs the same statements for an unknown email, so that response time reveals no account. */

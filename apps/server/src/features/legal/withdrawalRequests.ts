@@ -12,6 +12,7 @@ import * as z from 'zod';
 import type { Dependencies } from '../../dependencies';
 import { consumeRateLimit, type RateLimit } from '../../http/rateLimiter';
 import { defineJob, enqueueJob } from '../../jobs/job';
+import { PLAYER_MAIL_POLICY, STAFF_MAIL_POLICY } from '../../jobs/jobPolicies';
 
 export const MAX_BOOKING_REFERENCE_LENGTH = 40;
 export const MAX_WITHDRAWAL_COMMENT_LENGTH = 1000;
@@ -29,8 +30,16 @@ export const withdrawalFormSchema = z.object({
 });
 
 const requestPayloadSchema = z.object({ requestId: idSchema });
-export const mailWithdrawalNoticeJob = defineJob('mail_withdrawal_notice', requestPayloadSchema);
-export const mailWithdrawalReceiptJob = defineJob('mail_withdrawal_receipt', requestPayloadSchema);
+export const mailWithdrawalNoticeJob = defineJob(
+  'mail_withdrawal_notice',
+  requestPayloadSchema,
+  STAFF_MAIL_POLICY,
+);
+export const mailWithdrawalReceiptJob = defineJob(
+  'mail_withdrawal_receipt',
+  requestPayloadSchema,
+  PLAYER_MAIL_POLICY,
+);
 
 export const requestCodeSchema = z.string().regex(/^ARR-\d{6,12}$/);
 

@@ -4,17 +4,11 @@ import { enqueueJob } from '../../jobs/job';
 import { findRecipient } from '../users/queries';
 import { listInstallations } from './deviceTokens';
 import { findNotification } from './inbox';
-import { pushNotificationJob } from './jobs';
-import { renderNotificationMail } from './renderNotificationMail';
+import { mailNotificationJob, pushNotificationJob } from './jobs';
 
 /** A worker picks the channel, because the back office does not know whether push is configured. */
 export async function deliverNotification(
-  {
-    database,
-    config,
-    pushSender,
-    mailSender,
-  }: Dependencies<'database' | 'config' | 'pushSender' | 'mailSender'>,
+  { database, pushSender }: Dependencies<'database' | 'pushSender'>,
   notificationId: string,
 ): Promise<void> {
   const notification = await findNotification(database, notificationId);
@@ -40,8 +34,5 @@ export async function deliverNotification(
   }
   // These kinds have their own mail, with the PDF.
   if (notification.kind === 'confirmation' || notification.kind === 'booking_rescheduled') return;
-  await mailSender.sendMail({
-    to: recipient.email,
-    ...renderNotificationMail(notification, recipient.language, config.browserAppUrl),
-  });
+  await enqueueJob(database, mailNotificationJob, { notificationId });
 }

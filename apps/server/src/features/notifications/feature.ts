@@ -6,7 +6,8 @@ import type { Feature } from '../Feature';
 import { deliverNotification } from './deliverNotification';
 import { saveDeviceToken } from './deviceTokens';
 import { listNotifications, markAllNotificationsRead, markNotificationRead } from './inbox';
-import { deliverNotificationJob, pushNotificationJob } from './jobs';
+import { deliverNotificationJob, mailNotificationJob, pushNotificationJob } from './jobs';
+import { mailNotification } from './mailNotification';
 import { pushNotification } from './pushNotification';
 
 export function createNotificationsFeature(dependencies: AppDependencies): Feature {
@@ -29,6 +30,9 @@ export function createNotificationsFeature(dependencies: AppDependencies): Featu
     jobHandlers: [
       createJobHandler(deliverNotificationJob, ({ notificationId }) =>
         deliverNotification(dependencies, notificationId),
+      ),
+      createJobHandler(mailNotificationJob, ({ notificationId }) =>
+        mailNotification(dependencies, notificationId),
       ),
       createJobHandler(pushNotificationJob, (attempt) => pushNotification(dependencies, attempt)),
     ],

@@ -4,6 +4,7 @@ import * as z from 'zod';
 import type { Dependencies } from '../../dependencies';
 import { consumeRateLimit, type RateLimit } from '../../http/rateLimiter';
 import { defineJob, enqueueJob } from '../../jobs/job';
+import { STAFF_MAIL_POLICY } from '../../jobs/jobPolicies';
 import { OPERATOR_LANGUAGE } from '../../mail/operatorLanguage';
 import { renderMail } from '../../mail/renderMail';
 import { getOtherAuthorId } from './getOtherAuthorId';
@@ -17,6 +18,7 @@ const REPORT_LIMIT: RateLimit = {
 export const sendReviewReportJob = defineJob(
   'send_review_report',
   z.object({ reviewId: idSchema }),
+  STAFF_MAIL_POLICY,
 );
 
 /** Mails the operator once for each reporter of a review. */

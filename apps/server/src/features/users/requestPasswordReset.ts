@@ -4,6 +4,7 @@ import * as z from 'zod';
 import type { Dependencies } from '../../dependencies';
 import { consumeRateLimit } from '../../http/rateLimiter';
 import { defineJob, enqueueJob } from '../../jobs/job';
+import { PLAYER_MAIL_POLICY } from '../../jobs/jobPolicies';
 import { renderMail } from '../../mail/renderMail';
 import { findRecipient, findUserByEmail } from './queries';
 import { RESET_REQUEST_LIMIT } from './rateLimits';
@@ -13,7 +14,11 @@ import { createResetToken } from './resetTokens';
 const RESET_TOKEN_LIFETIME_MS = 30 * MINUTE_MS;
 
 const resetMailPayloadSchema = z.object({ userId: idSchema.nullable(), expiresAt: instantSchema });
-export const sendResetMailJob = defineJob('send_reset_mail', resetMailPayloadSchema);
+export const sendResetMailJob = defineJob(
+  'send_reset_mail',
+  resetMailPayloadSchema,
+  PLAYER_MAIL_POLICY,
+);
 
 /** Runs the same statements for an unknown email, so that response time reveals no account. */
 export async function requestPasswordReset(

@@ -11,7 +11,11 @@ export async function handleWebhook(
   request: WebhookRequest,
 ): Promise<void> {
   const { database, paymentProvider } = dependencies;
-  const { data: paymentId } = idSchema.safeParse(await paymentProvider.parseWebhook(request));
+  const reference = await paymentProvider.parseWebhook(request).catch((cause: unknown) => {
+    if (cause instanceof ApiError) throw cause;
+    throw new ApiError('service_unavailable', 'parseWebhook failed', { cause });
+  });
+  const { data: paymentId } = idSchema.safeParse(reference);
   if (!paymentId) return;
   const payments = await database
     .selectFrom('payments')

@@ -36,12 +36,13 @@ export async function reconcilePayments(dependencies: PaymentDependencies): Prom
     .limit(MAX_RECONCILIATION_COUNT_PER_RUN)
     .execute();
   for (const batch of splitIntoBatches(payments, RECONCILIATION_BATCH_SIZE)) {
-    for (const { id, createdAt } of batch) {
-      await schedulePayment(id, calculateNextReconciliationTime(createdAt, currentTime));
-    }
     const failedPaymentIds = await synchronizePayments(dependencies, batch);
-    // A failed payment stays due, behind every other due payment.
-    for (const id of failedPaymentIds) await schedulePayment(id, currentTime);
+    // Scheduled after its lookup, so that a crash cannot postpone it. A failed payment stays due,
+    // behind every other due payment.
+    for (const { id, createdAt } of batch) {
+      const nextTime = calculateNextReconciliationTime(createdAt, currentTime);
+      await schedulePayment(id, failedPaymentIds.includes(id) ? currentTime : nextTime);
+    }
     if (failedPaymentIds.length === batch.length) return;
   }
 }

@@ -12,6 +12,7 @@ import { ticketText } from '@escape-room/i18n/server/ticket';
 import * as z from 'zod';
 import type { Dependencies } from '../../../dependencies';
 import { defineJob } from '../../../jobs/job';
+import { PLAYER_MAIL_POLICY } from '../../../jobs/jobPolicies';
 import { renderMail } from '../../../mail/renderMail';
 import { findRecipient } from '../../users/queries';
 import { formatMailSubject, isRescheduleReverted, listBookingDetails } from './mailDetails';
@@ -23,7 +24,7 @@ const payloadSchema = z.object({
   userId: idSchema,
   previousStartsAt: instantSchema.optional(),
 });
-export const sendTicketMailJob = defineJob('send_ticket_mail', payloadSchema);
+export const sendTicketMailJob = defineJob('send_ticket_mail', payloadSchema, PLAYER_MAIL_POLICY);
 
 function formatCancellationTerms(ticket: Ticket, language: Language, currentTime: Date): string {
   const text = ticketText[language].mail;

@@ -5,6 +5,7 @@ import * as z from 'zod';
 import type { Database } from '../../../database/connection';
 import type { Dependencies } from '../../../dependencies';
 import { defineJob } from '../../../jobs/job';
+import { STAFF_MAIL_POLICY } from '../../../jobs/jobPolicies';
 import { renderMail, type MailDetail } from '../../../mail/renderMail';
 import { selectActiveUsers } from '../../users/queries';
 import { formatMailSubject, isRescheduleReverted, listBookingDetails } from './mailDetails';
@@ -17,7 +18,7 @@ const payloadSchema = z.object({
   event: z.enum(['confirmed', 'rescheduled', 'cancelled']),
   previousStartsAt: instantSchema.optional(),
 });
-export const sendVenueMailJob = defineJob('send_venue_mail', payloadSchema);
+export const sendVenueMailJob = defineJob('send_venue_mail', payloadSchema, STAFF_MAIL_POLICY);
 
 async function listBookerDetails(database: Database, userId: string): Promise<MailDetail[]> {
   const booker = await selectActiveUsers(database)
