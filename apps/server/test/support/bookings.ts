@@ -6,7 +6,7 @@ import { createTestSlot, createTestUser } from './factories';
 
 // Each helper takes the result of startTestServer or of startServerProcess.
 
-function getSuccessBody({ status, body }) {
+export function getSuccessBody({ status, body }) {
   assert.equal(status, 200, JSON.stringify(body));
   return body;
 }
