@@ -312,6 +312,19 @@ describe('reconciliation', () => {
     expect(await getStoredStatus('bookings', booking)).toBe('confirmed');
   });
 
+  it('checks a new payment before a backlog of old ones', async () => {
+    const { booking, payment, user } = await createPendingBooking(server);
+    const createdAt = new Date(clock.getCurrentTime().getTime() - 200 * DAY_MS);
+    const oldPayment = { userId: user.id, bookingId: booking.id, amountCents: 1, createdAt };
+    await server.database
+      .insertInto('payments')
+      .values(Array(300).fill({ ...oldPayment, nextReconciliationAt: createdAt }))
+      .execute();
+    paymentProvider.addCharge(payment.id);
+    await jobRunner.runAllJobs();
+    expect(await getStoredStatus('bookings', booking)).toBe('confirmed');
+  });
+
   it('backs off, finds a late approval and a late refund, and stops after 180 days', async () => {
     const { user, payment } = await createPendingBooking(server);
     const lookupSpy = vi.spyOn(paymentProvider, 'getStatus');

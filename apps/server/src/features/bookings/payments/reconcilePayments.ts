@@ -1,4 +1,4 @@
-import { addMilliseconds, DAY_MS, HOLD_DURATION_MS } from '@escape-room/contract';
+import { addMilliseconds, DAY_MS, HOLD_DURATION_MS, HOUR_MS } from '@escape-room/contract';
 import { splitIntoBatches } from '../../../splitIntoBatches';
 import type { PaymentDependencies } from './PaymentDependencies';
 import { PAYMENT_REFERENCE_COLUMNS } from './recordCharges';
@@ -7,6 +7,8 @@ import { synchronizePayments } from './synchronizePayment';
 const RECONCILIATION_BATCH_SIZE = 25;
 const MAX_RECONCILIATION_COUNT_PER_RUN = 250;
 const MAX_RECONCILIATION_INTERVAL_MS = 14 * DAY_MS;
+/** Payments up to this age go first, so a backlog of old ones never delays a confirmation. */
+const RECENT_PAYMENT_AGE_MS = HOUR_MS;
 /** A chargeback can arrive months after its charge. */
 const RECONCILIATION_PERIOD_MS = 180 * DAY_MS;
 
@@ -32,6 +34,9 @@ export async function reconcilePayments(dependencies: PaymentDependencies): Prom
     .selectFrom('payments')
     .select([...PAYMENT_REFERENCE_COLUMNS, 'createdAt'])
     .where('nextReconciliationAt', '<=', currentTime)
+    .orderBy((expression) =>
+      expression('createdAt', '<', addMilliseconds(currentTime, -RECENT_PAYMENT_AGE_MS)),
+    )
     .orderBy('nextReconciliationAt')
     .limit(MAX_RECONCILIATION_COUNT_PER_RUN)
     .execute();

@@ -9,6 +9,7 @@ import { listTicketHolderIds } from '../ticketHolders';
 import { getTicket } from './queries';
 
 export const REMINDER_LEAD_TIMES_MS = [24 * HOUR_MS, 2 * HOUR_MS];
+const MAX_REMINDER_COUNT_PER_RUN = 1000;
 
 /** Reminders that are due together, as after an outage, are sent as one. */
 function buildDuePredicate(currentTime: Date): Expression<SqlBool> {
@@ -61,6 +62,7 @@ export async function sendReminders({
     .select('id')
     .where(buildDuePredicate(currentTime))
     .orderBy('startsAt')
+    .limit(MAX_REMINDER_COUNT_PER_RUN)
     .execute();
   await processDueRows(logger, 'booking reminder', dueBookings, (bookingId) =>
     database
