@@ -16,7 +16,7 @@ import { createNotificationsFeature } from './features/notifications/feature';
 import { createReviewsFeature } from './features/reviews/feature';
 import { createSlotAlertsFeature } from './features/slotAlerts/feature';
 import { createUsersFeature } from './features/users/feature';
-import { authenticateToken } from './features/users/sessions';
+import { createTokenAuthenticator } from './features/users/sessions';
 import { registerAccessControl } from './http/accessControl';
 import { createHttpServer } from './http/createHttpServer';
 import { registerStaticFiles } from './http/staticFiles';
@@ -53,9 +53,7 @@ export async function createApp(
 ): Promise<App> {
   const server = createHttpServer(dependencies);
   await configureServer(server);
-  registerAccessControl(server, dependencies, (token, deviceLanguage) =>
-    authenticateToken(dependencies, token, deviceLanguage),
-  );
+  registerAccessControl(server, dependencies, createTokenAuthenticator(dependencies));
   registerStaticFiles(server, {
     root: resolvePackagePath('assets/public'),
     prefix: '/assets/',

@@ -23,7 +23,7 @@ export interface DatabaseConnection {
 }
 
 /** Each of the three worker pools holds one connection for LISTEN. */
-const POOL_SIZE = 12;
+export const POOL_SIZE = 12;
 const CONNECTION_TIMEOUT_MS = 30 * SECOND_MS;
 const KEEP_ALIVE_DELAY_MS = 10 * SECOND_MS;
 const LOCK_TIMEOUT_MS = 20 * SECOND_MS;
@@ -55,6 +55,8 @@ export function connectToDatabase(databaseUrl: string, logger: Logger): Database
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     lock_timeout: LOCK_TIMEOUT_MS,
+    // Compilation takes longer than any of our statements whose estimated cost triggers it.
+    options: '-c jit=off',
     // Without probes, a query whose database host disappears waits forever.
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,

@@ -11,6 +11,11 @@ export interface Caller {
   gmVenueIds: string[];
 }
 
+export type TokenAuthenticator = (
+  token: string,
+  deviceLanguage: Language | null,
+) => Promise<Caller | null>;
+
 declare module 'fastify' {
   interface FastifyContextConfig {
     /** Defaults to `user`. */
@@ -25,7 +30,7 @@ declare module 'fastify' {
 export function registerAccessControl(
   server: FastifyInstance,
   dependencies: Dependencies<'config' | 'clock'>,
-  authenticateToken: (token: string, deviceLanguage: Language | null) => Promise<Caller | null>,
+  authenticateToken: TokenAuthenticator,
 ): void {
   server.decorateRequest('caller', null);
   server.addHook('onRequest', async (request) => {

@@ -29,6 +29,7 @@ interface Workers {
 }
 
 export interface JobRunner {
+  periodicJobs: PeriodicJob[];
   startWorkers(): Promise<Workers>;
   /** Resolves when no queued job is due or running. */
   drainQueue(): Promise<void>;
@@ -104,6 +105,7 @@ export function createJobRunner(
   }
 
   return {
+    periodicJobs,
     drainQueue,
     async startWorkers() {
       const runners = await Promise.all(

@@ -1,6 +1,6 @@
 import { systemEndpoints } from '@escape-room/contract';
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import { ApiError } from '../http/ApiError';
 
 const GOOGLE_IDENTITY_URL = 'https://accounts.google.com/gsi/';
@@ -29,11 +29,9 @@ function createPolicyDirectives(hasGoogleSignIn: boolean): Record<string, string
 }
 
 /** Sets the security headers, and refuses a request that did not reach the proxy over HTTPS. */
-export async function registerTransportSecurity(
-  server: FastifyInstance,
-  hasGoogleSignIn: boolean,
-): Promise<void> {
-  await server.register(helmet, {
+export function registerTransportSecurity(server: FastifyInstance, hasGoogleSignIn: boolean): void {
+  // @fastify/helmet would parse these options again for each request.
+  const setSecurityHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: createPolicyDirectives(hasGoogleSignIn),
@@ -43,6 +41,9 @@ export async function registerTransportSecurity(
     crossOriginOpenerPolicy: { policy: 'same-origin-allow-popups' },
     xFrameOptions: { action: 'deny' },
   });
+  server.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, () => done()),
+  );
 
   // A redirect would loop if TRUST_PROXY were wrong, and would hide a token sent in cleartext.
   server.addHook('onRequest', (request, _reply, done) => {

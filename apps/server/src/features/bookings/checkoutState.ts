@@ -1,6 +1,6 @@
 import type { CountryCode } from '@escape-room/contract';
 import type { Database } from '../../database/connection';
-import { definePreparedQuery } from '../../database/preparedQuery';
+import { defineBatchedQuery } from '../../database/batchedQuery';
 import { createNotFoundError } from '../../http/ApiError';
 import { buildSlotOpenSql } from '../catalog/slotAvailability';
 import { buildBookingOverdueSql, buildOverdueSlotHoldsSql } from './expireHolds';
@@ -29,11 +29,12 @@ export interface CheckoutState {
   overdueBookingIds: string[];
 }
 
-const selectCheckoutState = definePreparedQuery<
+const selectCheckoutState = defineBatchedQuery<
   [slotId: string, userId: string, currentTime: Date],
   CheckoutState
 >(
   'select_checkout_state',
+  ['uuid', 'uuid', 'timestamptz'],
   `SELECT rooms.id AS room_id, rooms.name AS room_name, rooms.duration_min, rooms.min_players,
      rooms.max_players, rooms.price_per_player_cents, rooms.currency, venues.country,
      venues.time_zone, venues.cancellation_cutoff_hours, slots.starts_at,
@@ -65,7 +66,7 @@ export async function getCheckoutState(
   userId: string,
   currentTime: Date,
 ): Promise<CheckoutState> {
-  const [state] = await selectCheckoutState(database, slotId, userId, currentTime);
+  const state = await selectCheckoutState(database, slotId, userId, currentTime);
   if (!state) throw createNotFoundError('slotId', slotId);
   return state;
 }

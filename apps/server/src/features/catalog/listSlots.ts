@@ -1,4 +1,4 @@
-import { definePreparedQuery } from '../../database/preparedQuery';
+import { defineBatchedQuery } from '../../database/batchedQuery';
 import type { Dependencies } from '../../dependencies';
 import { createNotFoundError } from '../../http/ApiError';
 import { buildIsoInstantSql } from './instantSql';
@@ -10,35 +10,41 @@ import {
   buildSlotWithinNoticeSql,
 } from './slotAvailability';
 
-const CURRENT_TIME_SQL = '$3::timestamptz';
+/**
+ * Selects the future slots of `rooms` on dateSql. One with a null status is not offered: it left
+ * the schedule, or overlaps a slot that is not open. OFFSET 0 has the status evaluated only once.
+ */
+export function buildSlotListSql(dateSql: string, currentTimeSql: string): string {
+  return `SELECT slots.id, ${buildIsoInstantSql('slots.starts_at')} AS "startsAt",
+      CASE
+        WHEN slot_booking.slot_status IS NOT NULL THEN slot_booking.slot_status
+        WHEN slots.is_closed THEN 'closed'
+        WHEN ${buildSlotOpenSql(currentTimeSql)} THEN 'open'
+        WHEN slots.is_scheduled AND ${buildSlotWithinNoticeSql(currentTimeSql)} THEN 'closed'
+      END AS status,
+      ${buildIsoInstantSql('slot_booking.hold_until')} AS "holdUntil"
+    FROM slots LEFT JOIN LATERAL (
+      SELECT CASE status WHEN 'pending_payment' THEN 'held' ELSE 'booked' END AS slot_status,
+        CASE status WHEN 'pending_payment' THEN hold_until END AS hold_until
+      FROM bookings
+      WHERE bookings.room_id = slots.room_id AND bookings.starts_at = slots.starts_at
+        AND ${buildBookingOccupiesSlotSql(currentTimeSql)}
+      LIMIT 1
+    ) AS slot_booking ON true
+    WHERE slots.room_id = rooms.id AND rooms.active AND slots.starts_at > ${currentTimeSql}
+      AND ${buildSlotOnDateSql(dateSql)} AND ${buildSlotInHorizonSql(currentTimeSql)}
+    ORDER BY slots.starts_at OFFSET 0`;
+}
 
-// A slot with no status is not offered: it left the schedule, or overlaps one that is not open.
-const selectSlotList = definePreparedQuery<
+const selectSlotList = defineBatchedQuery<
   [roomId: string, date: string, currentTime: Date],
   { itemsJson: string }
 >(
   'select_slot_list',
+  ['uuid', 'date', 'timestamptz'],
   `SELECT (
-     SELECT coalesce(json_agg(slot) FILTER (WHERE status IS NOT NULL), '[]') FROM (
-       SELECT slots.id, ${buildIsoInstantSql('slots.starts_at')} AS "startsAt",
-         CASE
-           WHEN slot_booking.slot_status IS NOT NULL THEN slot_booking.slot_status
-           WHEN slots.is_closed THEN 'closed'
-           WHEN ${buildSlotOpenSql(CURRENT_TIME_SQL)} THEN 'open'
-           WHEN slots.is_scheduled AND ${buildSlotWithinNoticeSql(CURRENT_TIME_SQL)} THEN 'closed'
-         END AS status,
-         ${buildIsoInstantSql('slot_booking.hold_until')} AS "holdUntil"
-       FROM slots LEFT JOIN LATERAL (
-         SELECT CASE status WHEN 'pending_payment' THEN 'held' ELSE 'booked' END AS slot_status,
-           CASE status WHEN 'pending_payment' THEN hold_until END AS hold_until
-         FROM bookings
-         WHERE bookings.slot_id = slots.id AND ${buildBookingOccupiesSlotSql(CURRENT_TIME_SQL)}
-         LIMIT 1
-       ) AS slot_booking ON true
-       WHERE slots.room_id = rooms.id AND rooms.active AND slots.starts_at > ${CURRENT_TIME_SQL}
-         AND ${buildSlotOnDateSql('$2::date')} AND ${buildSlotInHorizonSql(CURRENT_TIME_SQL)}
-       ORDER BY slots.starts_at
-     ) AS slot
+     SELECT coalesce(json_agg(slot), '[]')
+     FROM (${buildSlotListSql('$2::date', '$3::timestamptz')}) AS slot WHERE status IS NOT NULL
    )::text AS items_json
    FROM rooms JOIN venues ON venues.id = rooms.venue_id
    WHERE rooms.id = $1`,
@@ -50,7 +56,7 @@ export async function listSlots(
   roomId: string,
   date: string,
 ): Promise<string> {
-  const [row] = await selectSlotList(database, roomId, date, clock.getCurrentTime());
+  const row = await selectSlotList(database, roomId, date, clock.getCurrentTime());
   if (!row) throw createNotFoundError('room', roomId);
   return `{"items":${row.itemsJson},"nextCursor":null}`;
 }

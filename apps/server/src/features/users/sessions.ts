@@ -1,20 +1,21 @@
 import { addMilliseconds, DAY_MS, HOUR_MS, type Language } from '@escape-room/contract';
-import { jwtVerify, SignJWT } from 'jose';
+import { createSigner, createVerifier } from 'fast-jwt';
 import type { Database } from '../../database/connection';
-import { definePreparedQuery } from '../../database/preparedQuery';
+import { defineBatchedQuery } from '../../database/batchedQuery';
 import type { Dependencies } from '../../dependencies';
-import type { Caller } from '../../http/accessControl';
+import type { Caller, TokenAuthenticator } from '../../http/accessControl';
 
 export const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
 /** Bounds the writes that read-only requests cause. */
 const LAST_USED_RESOLUTION_MS = HOUR_MS;
 const JWT_ALGORITHM = 'HS256';
 
-const selectSession = definePreparedQuery<
+const selectSession = defineBatchedQuery<
   [sessionId: string, idleSince: Date],
   { userId: string; lastUsedAt: Date; deviceLanguage: Language; gmVenueIds: string[] }
 >(
   'select_session',
+  ['uuid', 'timestamptz'],
   `SELECT sessions.user_id, sessions.last_used_at, users.device_language,
      ARRAY(SELECT venue_id FROM game_master_venues WHERE user_id = users.id) AS gm_venue_ids
    FROM sessions JOIN users ON users.id = sessions.user_id
@@ -33,26 +34,22 @@ export async function createSession(
     .values({ userId, lastUsedAt: currentTime })
     .returning('id')
     .executeTakeFirstOrThrow();
-  return new SignJWT({ sid: session.id })
-    .setProtectedHeader({ alg: JWT_ALGORITHM })
-    .setSubject(userId)
-    .sign(Buffer.from(signingSecret));
+  const signToken = createSigner({
+    key: signingSecret,
+    algorithm: JWT_ALGORITHM,
+    noTimestamp: true,
+  });
+  return signToken({ sid: session.id, sub: userId });
 }
 
 /** Also records the session's use and the device language. Returns null for an invalid session. */
-export async function authenticateToken(
-  { database, clock, config }: Dependencies<'database' | 'clock' | 'config'>,
-  token: string,
+async function authenticateSession(
+  { database, clock }: Dependencies<'database' | 'clock'>,
+  sessionId: string,
   deviceLanguage: Language | null,
 ): Promise<Caller | null> {
-  const verifiedToken = await jwtVerify<{ sid: string }>(token, Buffer.from(config.signingSecret), {
-    algorithms: [JWT_ALGORITHM],
-  }).catch(() => null);
-  if (!verifiedToken) return null;
-
-  const sessionId = verifiedToken.payload.sid;
   const currentTime = clock.getCurrentTime();
-  const [session] = await selectSession(
+  const session = await selectSession(
     database,
     sessionId,
     addMilliseconds(currentTime, -SESSION_IDLE_TIMEOUT_MS),
@@ -74,6 +71,25 @@ export async function authenticateToken(
       .execute();
   }
   return { sessionId, userId: session.userId, gmVenueIds: session.gmVenueIds };
+}
+
+export function createTokenAuthenticator(
+  dependencies: Dependencies<'database' | 'clock' | 'config'>,
+): TokenAuthenticator {
+  // jose verifies through Web Crypto, which costs a thread pool job for each request.
+  const verifyToken = createVerifier({
+    key: dependencies.config.signingSecret,
+    algorithms: [JWT_ALGORITHM],
+  });
+  return async (token, deviceLanguage) => {
+    let sessionId: string;
+    try {
+      sessionId = (verifyToken(token) as { sid: string }).sid;
+    } catch {
+      return null;
+    }
+    return authenticateSession(dependencies, sessionId, deviceLanguage);
+  };
 }
 
 export async function revokeSession(database: Database, sessionId: string): Promise<void> {
