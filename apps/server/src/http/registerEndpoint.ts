@@ -24,6 +24,17 @@ interface EndpointRequest<E extends Endpoint> {
 /** A string is a response that PostgreSQL has already serialized as JSON. */
 type EndpointResult<E extends Endpoint> = EndpointOutput<E, 'response'> | string;
 
+/** Fastify compiles a serializer from this schema, which also omits undeclared fields. */
+function buildSerializerSchema(response: z.ZodType, isReplayable: boolean): object {
+  return z.toJSONSchema(response, {
+    target: 'openapi-3.0',
+    override({ jsonSchema }) {
+      // A stored response lacks the fields that later releases add, and must still serialize.
+      if (isReplayable) delete jsonSchema.required;
+    },
+  });
+}
+
 export function registerEndpoint<E extends Endpoint>(
   server: FastifyInstance,
   endpoint: E,
@@ -33,9 +44,10 @@ export function registerEndpoint<E extends Endpoint>(
     method: endpoint.method,
     url: endpoint.path,
     config: { access: endpoint.access },
-    // Fastify compiles a serializer from this schema, which also omits undeclared fields.
     schema: endpoint.response && {
-      response: { 200: z.toJSONSchema(endpoint.response, { target: 'openapi-3.0' }) },
+      response: {
+        200: buildSerializerSchema(endpoint.response, endpoint.requiresIdempotencyKey ?? false),
+      },
     },
     async handler(request, reply: FastifyReply) {
       const { caller } = request;

@@ -7,6 +7,7 @@ import {
   HOUR_MS,
   MINUTE_MS,
 } from '@escape-room/contract';
+import { sql } from 'kysely';
 import { afterAll, afterEach, describe, expect, it } from 'vitest';
 import { parseQrPayload } from '../../src/features/bookings/ticketCredentials';
 import {
@@ -151,6 +152,19 @@ describe('POST /bookings', () => {
       );
     },
   );
+
+  it('repeats a stored response that lacks a field of the current contract', async () => {
+    const [user, slot] = [await createTestUser(server), await createTestSlot(server)];
+    const key = randomUUID();
+    const { body } = await requestBooking(user, slot, {}, { 'idempotency-key': key });
+    await sql`UPDATE idempotency_keys SET response = response #- '{booking,review}'
+      WHERE key = ${key}`.execute(database);
+
+    expect((await requestBooking(user, slot, {}, { 'idempotency-key': key })).body).toEqual({
+      ...body,
+      booking: { ...body.booking, review: undefined },
+    });
+  });
 });
 
 describe('refusals', () => {
