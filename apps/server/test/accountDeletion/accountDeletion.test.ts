@@ -244,6 +244,10 @@ describe('erasure', () => {
       ]),
     );
     expect(await listOwnFiles()).toHaveLength(5);
+    expect(await fetchBooking(friend, friendGame.booking)).toMatchObject({
+      checkedInBy: friendGame.gameMaster.id,
+      finishPhotoKey: expect.stringContaining(friendGame.booking.id),
+    });
 
     await deleteAccount(user);
     await server.jobRunner.drainQueue();
@@ -267,7 +271,10 @@ describe('erasure', () => {
     );
     expect((await getRoomRating(server, ownGame.slot.room)).ratingCount).toBe(0);
     expect((await getRoomRating(server, friendGame.slot.room)).ratingCount).toBe(1);
-    expect((await fetchBooking(friend, friendGame.booking)).finishPhotoUpdatedAt).toBeNull();
+    expect(await fetchBooking(friend, friendGame.booking)).toMatchObject({
+      finishPhotoKey: null,
+      finishPhotoUpdatedAt: null,
+    });
 
     vi.restoreAllMocks();
     await runDelayedJobs(server);

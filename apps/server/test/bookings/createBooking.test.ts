@@ -50,7 +50,9 @@ describe('POST /bookings', () => {
       balanceUsedCents: 0,
       startsAt: slot.startsAt.toISOString(),
       holdUntil: getTimeAfter(10 * MINUTE_MS).toISOString(),
+      qrToken: null,
       qrPayload: null,
+      pdfKey: null,
       latestPaymentId: payment.id,
       payers: [],
     });
@@ -70,9 +72,13 @@ describe('POST /bookings', () => {
     expect(confirmedBooking).toMatchObject({
       status: 'confirmed',
       holdUntil: null,
+      pdfKey: `tickets/${booking.id}`,
       payers: [{ userId: user.id, firstName: 'Ana', amountCents: 8000 }],
     });
-    expect(parseQrPayload(confirmedBooking.qrPayload).code).toBe(booking.code);
+    expect(parseQrPayload(confirmedBooking.qrPayload)).toEqual({
+      code: booking.code,
+      qrToken: confirmedBooking.qrToken,
+    });
     expect(await listInboxItems(server, user)).toEqual([
       {
         kind: 'confirmation',

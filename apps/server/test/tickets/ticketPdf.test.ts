@@ -2,7 +2,7 @@ import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { MINUTE_MS } from '@escape-room/contract';
 import { afterAll, describe, expect, it } from 'vitest';
-import { getTicketStoragePrefix } from '../../src/features/bookings/tickets/ticketPdf';
+import { getTicketStoragePrefix } from '../../src/features/bookings/tickets/storagePrefix';
 import { createConfirmedBooking, createPendingBooking, expectApiError } from '../support/bookings';
 import {
   createTestRoom,

@@ -43,7 +43,14 @@ export const bookingSchema = z.object({
   currency: z.string(),
   holdUntil: instantSchema.nullable().describe('Set while status is pending_payment'),
   cancellationDeadline: instantSchema,
+  qrToken: z.string().nullable().describe('Set while the booking is paid'),
   qrPayload: z.string().nullable().describe('Set while the booking is paid'),
+  pdfKey: z.string().nullable().describe('A storage key, set while pdf-url returns a URL'),
+  finishPhotoKey: z
+    .string()
+    .nullable()
+    .describe('A storage key, set while finish-photo-url returns a URL'),
+  checkedInBy: idSchema.nullable().describe('The Game Master'),
   groupId: idSchema.nullable(),
   latestPaymentId: idSchema.nullable().describe("The caller's most recent attempt"),
   payers: z

@@ -1,5 +1,5 @@
 import type { Dependencies } from '../../dependencies';
-import { getTicketStoragePrefix } from '../bookings/tickets/ticketPdf';
+import { getTicketStoragePrefix } from '../bookings/tickets/storagePrefix';
 import { getUserStoragePrefix } from '../users/avatar';
 
 /** Deletes the avatar, and the PDFs and finish photo of each booking whose ticket the user holds. */

@@ -13,12 +13,13 @@ import { sumAmounts, sumAmountsByUser, type Contribution } from './contributions
 import { buildBookingOverdueSql } from './expireHolds';
 import { GAME_RESULT_SQL } from './gameResults';
 import { formatQrPayload } from './ticketCredentials';
+import { getTicketStoragePrefix } from './tickets/storagePrefix';
 
 /** $1, $2 and $3 of every query that returns a booking or a group. */
 export type ReadParameters = [publicUrl: string, callerId: string | null, currentTime: Date];
 
 type InstantField = 'startsAt' | 'endsAt' | 'holdUntil' | 'createdAt';
-type DerivedField = 'balanceUsedCents' | 'cancellationDeadline' | 'payers' | 'qrPayload';
+type DerivedField = 'balanceUsedCents' | 'cancellationDeadline' | 'payers' | 'pdfKey' | 'qrPayload';
 
 export interface BookingRow
   extends
@@ -56,6 +57,7 @@ export const COMMON_COLUMNS_SQL = `
     ORDER BY sequence_number DESC LIMIT 1) AS latest_payment_id`;
 
 export const BOOKING_COLUMNS_SQL = `${COMMON_COLUMNS_SQL},
+  bookings.checked_in_by, bookings.finish_photo_key,
   bookings.id, bookings.code, bookings.qr_token, bookings.user_id, bookings.status,
   bookings.ends_at, bookings.created_at, bookings.finish_photo_updated_at,
   ${GAME_RESULT_SQL} AS game_result,
@@ -81,6 +83,7 @@ export const selectBooking = definePreparedQuery<
 );
 
 export function convertBookingRow({ contributions, qrToken, ...row }: BookingRow): Booking {
+  const isPaid = isBookingPaid(row.status);
   return {
     ...row,
     startsAt: row.startsAt.toISOString(),
@@ -92,7 +95,9 @@ export function convertBookingRow({ contributions, qrToken, ...row }: BookingRow
       row.startsAt,
       row.cancellationCutoffHours,
     ).toISOString(),
-    qrPayload: isBookingPaid(row.status) ? formatQrPayload({ code: row.code, qrToken }) : null,
+    qrToken: isPaid ? qrToken : null,
+    qrPayload: isPaid ? formatQrPayload({ code: row.code, qrToken }) : null,
+    pdfKey: isPaid ? getTicketStoragePrefix(row.id) : null,
     balanceUsedCents: sumAmounts(
       contributions.filter(({ userId, isDebit }) => isDebit && userId === row.userId),
     ),

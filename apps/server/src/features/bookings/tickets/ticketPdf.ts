@@ -7,16 +7,12 @@ import type { Dependencies } from '../../../dependencies';
 import { formatQrPayload } from '../ticketCredentials';
 import type { Ticket } from './queries';
 import { renderTicketPdf, type TicketContent } from './renderTicketPdf';
+import { getTicketStoragePrefix } from './storagePrefix';
 
 interface TicketPdf {
   filename: string;
   contentType: string;
   content: Buffer;
-}
-
-/** Every PDF of the booking is stored under this key. Deleting them loses nothing. */
-export function getTicketStoragePrefix(bookingId: string): string {
-  return `tickets/${bookingId}`;
 }
 
 function buildTicketContent(ticket: Ticket, language: Language): TicketContent {
