@@ -9,6 +9,7 @@ import { definePreparedQuery } from '../../database/preparedQuery';
 import { createNotFoundError } from '../../http/ApiError';
 import { buildIsoInstantSql } from '../catalog/instantSql';
 import { buildThumbnailUrlSql } from '../catalog/photoUrls';
+import { buildVenueJsonSql } from '../catalog/venueSql';
 import { sumAmounts, sumAmountsByUser, type Contribution } from './contributions';
 import { buildBookingOverdueSql } from './expireHolds';
 import { GAME_RESULT_SQL } from './gameResults';
@@ -48,11 +49,7 @@ export const COMMON_COLUMNS_SQL = `
   json_build_object('id', rooms.id, 'name', rooms.name, 'type', rooms.type,
     'durationMin', (extract(epoch FROM bookings.ends_at - bookings.starts_at) / 60)::integer,
     'thumbnailUrl', ${buildThumbnailUrlSql('$1::text')}) AS room,
-  json_build_object('id', venues.id, 'name', venues.name, 'city', venues.city,
-    'country', venues.country, 'address', venues.address, 'lat', venues.lat, 'lng', venues.lng,
-    'placeId', venues.place_id, 'phone', venues.phone, 'timeZone', venues.time_zone,
-    'cancellationCutoffHours', bookings.cancellation_cutoff_hours,
-    'minimumNoticeMinutes', venues.minimum_notice_minutes) AS venue,
+  ${buildVenueJsonSql('bookings.cancellation_cutoff_hours')} AS venue,
   (SELECT id FROM payments WHERE booking_id = bookings.id AND user_id = $2
     ORDER BY sequence_number DESC LIMIT 1) AS latest_payment_id`;
 

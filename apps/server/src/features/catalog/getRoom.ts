@@ -3,6 +3,7 @@ import { definePreparedQuery } from '../../database/preparedQuery';
 import type { Dependencies } from '../../dependencies';
 import { createNotFoundError } from '../../http/ApiError';
 import { getPhotoUrls, getThumbnailUrl } from './photoUrls';
+import { buildVenueJsonSql } from './venueSql';
 
 const selectRoom = definePreparedQuery<
   [roomId: string],
@@ -14,12 +15,7 @@ const selectRoom = definePreparedQuery<
      (SELECT escape_count::double precision / result_count FROM room_game_totals
        WHERE room_id = rooms.id AND result_count >= ${MIN_ESCAPE_RATE_RESULT_COUNT}) AS escape_rate,
      json_build_object('es', description_es, 'en', description_en) AS description,
-     json_build_object(
-       'id', venues.id, 'name', venues.name, 'city', venues.city, 'country', country,
-       'address', address, 'lat', lat, 'lng', lng, 'placeId', place_id, 'phone', phone,
-       'timeZone', time_zone, 'cancellationCutoffHours', cancellation_cutoff_hours,
-       'minimumNoticeMinutes', minimum_notice_minutes
-     ) AS venue
+     ${buildVenueJsonSql('venues.cancellation_cutoff_hours')} AS venue
    FROM rooms JOIN venues ON venues.id = rooms.venue_id
    WHERE rooms.id = $1`,
 );
