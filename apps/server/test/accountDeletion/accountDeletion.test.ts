@@ -169,8 +169,8 @@ describe('DELETE /me', () => {
     const user = await createUserWithBalance(server, 500);
     const { group } = await createPendingBooking(server, { user, shareCount: 4 });
     const { user: friend } = await payTestShare(server, group);
-    const other = await createPendingBooking(server, { shareCount: 2 });
-    await expectSuccess(requestSharePayment(user, other.group, true));
+    const otherCheckout = await createPendingBooking(server, { shareCount: 2 });
+    await expectSuccess(requestSharePayment(user, otherCheckout.group, true));
 
     await deleteAccount(user);
 
@@ -181,7 +181,7 @@ describe('DELETE /me', () => {
     expect(await getBalanceCents(server, friend)).toBe(2000);
     expect(await getBalanceCents(server, user)).toBe(500);
     await server.jobRunner.drainQueue();
-    expect(await fetchGroup(other.user, other.group)).toMatchObject({
+    expect(await fetchGroup(otherCheckout.user, otherCheckout.group)).toMatchObject({
       availableShareCount: 1,
       unpaidMemberCount: 0,
     });

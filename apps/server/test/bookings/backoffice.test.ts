@@ -85,26 +85,26 @@ describe('export-bookings', () => {
     });
     const createSlot = (startsAt) => createTestSlot(server, { room, startsAt: new Date(startsAt) });
     const user = await createUserWithBalance(server, 40, { name: '=1+1\nAna;=2+2' });
-    const cancelled = await createConfirmedBooking(server, {
+    const cancelledCheckout = await createConfirmedBooking(server, {
       slot: await createSlot('2027-01-15T03:00Z'),
     });
-    await cancelled.user.api.post(`/bookings/${cancelled.booking.id}/cancel`);
-    const pending = await createPendingBooking(server, {
+    await cancelledCheckout.user.api.post(`/bookings/${cancelledCheckout.booking.id}/cancel`);
+    const pendingCheckout = await createPendingBooking(server, {
       slot: await createSlot('2027-01-15T15:00Z'),
     });
-    const disputed = await createPendingBooking(server, {
+    const refundedCheckout = await createPendingBooking(server, {
       user,
       applyBalance: true,
       slot: await createSlot('2027-01-16T15:00Z'),
     });
-    server.paymentProvider.refundCharge(await approvePayment(server, disputed.payment.id));
-    await sendPaymentWebhook(server, disputed.payment.id);
-    const confirmed = await createConfirmedBooking(server, {
+    server.paymentProvider.refundCharge(await approvePayment(server, refundedCheckout.payment.id));
+    await sendPaymentWebhook(server, refundedCheckout.payment.id);
+    const confirmedCheckout = await createConfirmedBooking(server, {
       slot: await createSlot('2027-01-17T01:30Z'),
     });
     await createConfirmedBooking(server, { slot: await createSlot('2027-01-17T03:00Z') });
     await createConfirmedBooking(server, {
-      slot: await createTestSlot(server, { startsAt: pending.slot.startsAt }),
+      slot: await createTestSlot(server, { startsAt: pendingCheckout.slot.startsAt }),
     });
 
     const { stdout } = await runExport(
@@ -117,7 +117,9 @@ describe('export-bookings', () => {
     );
     const rows = Papa.parse(stdout, { skipEmptyLines: true }).data.slice(1);
     expect(rows.map((row) => row.slice(0, 2))).toEqual(
-      [cancelled, pending, disputed, confirmed].map(({ booking }) => [booking.code, room.name]),
+      [cancelledCheckout, pendingCheckout, refundedCheckout, confirmedCheckout].map(
+        ({ booking }) => [booking.code, room.name],
+      ),
     );
     expect(rows.map((row) => row.slice(2).join('|'))).toEqual([
       '2027-01-15 00:00|Ana Pérez|4|cancelled|10000.40|10000.40|0.00|0.00',
@@ -168,52 +170,62 @@ describe('check-integrity', () => {
   it.each([
     [
       /slot .* has 2 active bookings/,
-      ({ single, split }) => `DROP INDEX bookings_active_slot_key;
-        UPDATE bookings SET slot_id = '${single.slot.id}' WHERE id = '${split.booking.id}'`,
+      ({ singleCheckout, groupCheckout }) => `DROP INDEX bookings_active_slot_key;
+        UPDATE bookings SET slot_id = '${singleCheckout.slot.id}' WHERE id = '${groupCheckout.booking.id}'`,
     ],
     [
       /overlaps another active booking/,
-      ({ single, split }) => `ALTER TABLE bookings DROP CONSTRAINT bookings_active_overlap_excl;
-        UPDATE bookings SET room_id = '${single.slot.roomId}' WHERE id = '${split.booking.id}'`,
+      ({
+        singleCheckout,
+        groupCheckout,
+      }) => `ALTER TABLE bookings DROP CONSTRAINT bookings_active_overlap_excl;
+        UPDATE bookings SET room_id = '${singleCheckout.slot.roomId}' WHERE id = '${groupCheckout.booking.id}'`,
     ],
     [
       /has balance_cents 1 and ledger sum 0/,
-      ({ single }) => `UPDATE users SET balance_cents = 1 WHERE id = '${single.user.id}'`,
+      ({ singleCheckout }) =>
+        `UPDATE users SET balance_cents = 1 WHERE id = '${singleCheckout.user.id}'`,
     ],
     [
       /has balance_cents -1 and ledger sum -1/,
-      ({ single }) => `ALTER TABLE users DROP CONSTRAINT users_balance_cents_check;
-        UPDATE users SET balance_cents = -1 WHERE id = '${single.user.id}';
+      ({ singleCheckout }) => `ALTER TABLE users DROP CONSTRAINT users_balance_cents_check;
+        UPDATE users SET balance_cents = -1 WHERE id = '${singleCheckout.user.id}';
         INSERT INTO balance_entries (user_id, amount_cents, source_type, source_id, reason, created_at)
-        VALUES ('${single.user.id}', -1, 'adjustment', gen_random_uuid(), '', now())`,
+        VALUES ('${singleCheckout.user.id}', -1, 'adjustment', gen_random_uuid(), '', now())`,
     ],
     [
       /is confirmed with total_cents 8000, but its net funds are 0/,
-      ({ single }) => `DELETE FROM provider_charges WHERE payment_id = '${single.payment.id}'`,
+      ({ singleCheckout }) =>
+        `DELETE FROM provider_charges WHERE payment_id = '${singleCheckout.payment.id}'`,
     ],
     [
       /is cancelled with total_cents 8000, but its net funds are 8000/,
-      ({ single }) => `UPDATE bookings SET status = 'cancelled' WHERE id = '${single.booking.id}'`,
+      ({ singleCheckout }) =>
+        `UPDATE bookings SET status = 'cancelled' WHERE id = '${singleCheckout.booking.id}'`,
     ],
     [
       /its shares sum to 8002/,
-      ({ split }) => `UPDATE shares SET amount_cents = 4001 WHERE group_id = '${split.group.id}'`,
+      ({ groupCheckout }) =>
+        `UPDATE shares SET amount_cents = 4001 WHERE group_id = '${groupCheckout.group.id}'`,
     ],
     [
       /has paid 2 shares/,
-      ({ split }) => `ALTER TABLE shares DROP CONSTRAINT shares_user_id_group_id_key;
-        UPDATE shares SET user_id = '${split.user.id}' WHERE group_id = '${split.group.id}'`,
+      ({ groupCheckout }) => `ALTER TABLE shares DROP CONSTRAINT shares_user_id_group_id_key;
+        UPDATE shares SET user_id = '${groupCheckout.user.id}' WHERE group_id = '${groupCheckout.group.id}'`,
     ],
     [
       /is open with 2 of 2 shares paid/,
-      ({ split }) => `UPDATE booking_groups SET status = 'open' WHERE id = '${split.group.id}'`,
+      ({ groupCheckout }) =>
+        `UPDATE booking_groups SET status = 'open' WHERE id = '${groupCheckout.group.id}'`,
     ],
   ])('reports %s', async (expectedPattern, buildCorruptionSql) => {
-    const single = await createConfirmedBooking(server);
-    const split = await createConfirmedBooking(server, { members: [await createTestUser(server)] });
+    const singleCheckout = await createConfirmedBooking(server);
+    const groupCheckout = await createConfirmedBooking(server, {
+      members: [await createTestUser(server)],
+    });
     const transaction = await database.startTransaction().execute();
     try {
-      await sql.raw(buildCorruptionSql({ single, split })).execute(transaction);
+      await sql.raw(buildCorruptionSql({ singleCheckout, groupCheckout })).execute(transaction);
       expect(await checkIntegrity(transaction)).toEqual([expect.stringMatching(expectedPattern)]);
     } finally {
       await transaction.rollback().execute();

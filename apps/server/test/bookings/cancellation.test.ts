@@ -51,20 +51,20 @@ describe('POST /bookings/:id/cancel', () => {
   });
 
   it('applies the cutoff that the booking copied, inclusive', async () => {
-    const [first, second] = [
+    const [firstCheckout, secondCheckout] = [
       await createConfirmedBooking(server),
       await createConfirmedBooking(server),
     ];
     await database.updateTable('venues').set({ cancellationCutoffHours: 48 }).execute();
-    clock.setCurrentTime(addMilliseconds(first.slot.startsAt, -DAY_MS));
-    expect((await requestCancellation(first)).body.status).toBe('cancelled');
+    clock.setCurrentTime(addMilliseconds(firstCheckout.slot.startsAt, -DAY_MS));
+    expect((await requestCancellation(firstCheckout)).body.status).toBe('cancelled');
     clock.advanceTime(1);
-    expectApiError(await requestCancellation(second), 409, 'cancellation_not_allowed');
+    expectApiError(await requestCancellation(secondCheckout), 409, 'cancellation_not_allowed');
 
-    const pending = await createPendingBooking(server, { slot: first.slot });
-    expect((await requestCancellation(pending)).body.status).toBe('cancelled');
-    await approvePayment(server, pending.payment.id);
-    expect(await getBalanceCents(server, pending.user)).toBe(8000);
+    const pendingCheckout = await createPendingBooking(server, { slot: firstCheckout.slot });
+    expect((await requestCancellation(pendingCheckout)).body.status).toBe('cancelled');
+    await approvePayment(server, pendingCheckout.payment.id);
+    expect(await getBalanceCents(server, pendingCheckout.user)).toBe(8000);
   });
 
   it('is not reversed by a replay of the booking request 88 days later', async () => {
@@ -129,7 +129,7 @@ describe('POST /bookings/:id/cancel', () => {
 describe('account deletion', () => {
   it("cancels the user's unpaid bookings and releases their claims", async () => {
     const user = await createUserWithBalance(server, 500);
-    const confirmed = await createConfirmedBooking(server, { user });
+    const confirmedCheckout = await createConfirmedBooking(server, { user });
     const ownGroup = await createPendingBooking(server, { user, shareCount: 4 });
     const member = await payTestShare(server, ownGroup.group);
     const otherGroup = await createPendingBooking(server, { shareCount: 2 });
@@ -137,7 +137,7 @@ describe('account deletion', () => {
 
     await releaseUserHolds(server, user.id);
     await releaseUserHolds(server, user.id);
-    expect((await fetchBooking(user, confirmed.booking)).status).toBe('confirmed');
+    expect((await fetchBooking(user, confirmedCheckout.booking)).status).toBe('confirmed');
     expect((await fetchBooking(user, ownGroup.booking)).status).toBe('cancelled');
     expect(await getBalanceCents(server, member.user)).toBe(2000);
     expect(await getBalanceCents(server, user)).toBe(500);

@@ -114,16 +114,19 @@ describe('POST /bookings', () => {
 
   it("resumes the caller's own hold without extending it or debiting again", async () => {
     const user = await createUserWithBalance(server, 3000);
-    const first = await createPendingBooking(server, { user, applyBalance: true });
+    const firstCheckout = await createPendingBooking(server, { user, applyBalance: true });
     clock.advanceTime(MINUTE_MS);
     await creditTestBalance(server, user, 500);
-    const second = await createPendingBooking(server, {
+    const resumedCheckout = await createPendingBooking(server, {
       user,
-      slot: first.slot,
+      slot: firstCheckout.slot,
       applyBalance: true,
     });
-    expect(second.booking).toEqual({ ...first.booking, latestPaymentId: second.payment.id });
-    expect(second.payment.amountCents).toBe(5000);
+    expect(resumedCheckout.booking).toEqual({
+      ...firstCheckout.booking,
+      latestPaymentId: resumedCheckout.payment.id,
+    });
+    expect(resumedCheckout.payment.amountCents).toBe(5000);
     expect(await getBalanceCents(server, user)).toBe(500);
   });
 

@@ -137,16 +137,16 @@ describe('shares', () => {
 describe('claims', () => {
   it('resumes a claim without extending it or debiting again', async () => {
     const { group } = await createGroup(3);
-    const first = await claimShare(group, 1000);
+    const firstClaim = await claimShare(group, 1000);
     clock.advanceTime(MINUTE_MS);
-    const { body } = await requestSharePayment(first.user, group, false);
-    expect(body.payment).toMatchObject({ amountCents: 2333, shareId: first.payment.shareId });
-    expect(body.group.shares[1].claimedUntil).toBe(first.group.shares[1].claimedUntil);
+    const { body } = await requestSharePayment(firstClaim.user, group, false);
+    expect(body.payment).toMatchObject({ amountCents: 2333, shareId: firstClaim.payment.shareId });
+    expect(body.group.shares[1].claimedUntil).toBe(firstClaim.group.shares[1].claimedUntil);
 
-    await approvePayment(server, first.payment.id);
+    await approvePayment(server, firstClaim.payment.id);
     await approvePayment(server, body.payment.id);
-    expect((await fetchGroup(first.user, group)).paidShareCount).toBe(1);
-    expect(await getBalanceCents(server, first.user)).toBe(2333);
+    expect((await fetchGroup(firstClaim.user, group)).paidShareCount).toBe(1);
+    expect(await getBalanceCents(server, firstClaim.user)).toBe(2333);
   });
 
   it('repeats the first response for one key', async () => {
@@ -225,14 +225,14 @@ describe('claims', () => {
     'an approval after its claim expired $description',
     async ({ shareCount, delayMs, paidShareCount, balances }) => {
       const { user, group } = await createGroup(shareCount);
-      const first = await claimShare(group);
+      const firstClaim = await claimShare(group);
       clock.advanceTime(SHARE_CLAIM_DURATION_MS);
-      const second = await claimShare(group, 1000);
+      const secondClaim = await claimShare(group, 1000);
       clock.advanceTime(delayMs);
-      await approvePayment(server, first.payment.id);
+      await approvePayment(server, firstClaim.payment.id);
       expect([
-        await getBalanceCents(server, first.user),
-        await getBalanceCents(server, second.user),
+        await getBalanceCents(server, firstClaim.user),
+        await getBalanceCents(server, secondClaim.user),
       ]).toEqual(balances);
       expect((await fetchGroup(user, group)).paidShareCount).toBe(paidShareCount);
     },

@@ -179,9 +179,9 @@ describe('expiry', () => {
   it('spends the restored debit when the same account books the slot again', async () => {
     const { user, slot, booking } = await createPartlyDebitedBooking();
     clock.advanceTime(HOLD_DURATION_MS);
-    const next = await createPendingBooking(server, { user, slot, applyBalance: true });
-    expect(next.booking.id).not.toBe(booking.id);
-    expect(next.booking.balanceUsedCents).toBe(3000);
+    const nextCheckout = await createPendingBooking(server, { user, slot, applyBalance: true });
+    expect(nextCheckout.booking.id).not.toBe(booking.id);
+    expect(nextCheckout.booking.balanceUsedCents).toBe(3000);
   });
 
   it('expires every overdue hold while the provider hangs, and credits its approval later', async () => {
@@ -203,8 +203,8 @@ describe('surplus charges', () => {
   it('credits an approval that arrives after another account booked the slot', async () => {
     const { user, slot, booking, payment } = await createPendingBooking(server);
     clock.advanceTime(HOLD_DURATION_MS);
-    const next = await createPendingBooking(server, { slot });
-    await approvePayment(server, next.payment.id);
+    const nextCheckout = await createPendingBooking(server, { slot });
+    await approvePayment(server, nextCheckout.payment.id);
     await approvePayment(server, payment.id);
 
     expect(await fetchPayment(user, payment)).toMatchObject({
@@ -212,7 +212,7 @@ describe('surplus charges', () => {
       isCreditedToBalance: true,
     });
     expect(await getStoredStatus('bookings', booking)).toBe('expired');
-    expect(await getStoredStatus('bookings', next.booking)).toBe('confirmed');
+    expect(await getStoredStatus('bookings', nextCheckout.booking)).toBe('confirmed');
     expect(await getBalanceCents(server, user)).toBe(8000);
     expect(await listInboxItems(server, user)).toMatchObject([
       { kind: 'booking_expired' },

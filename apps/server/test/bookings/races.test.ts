@@ -70,9 +70,9 @@ async function createGroupAwaitingLastApproval() {
 }
 
 async function createTwoBookingsOfOneRoom() {
-  const first = await createConfirmedBooking(firstServer);
-  const slot = await createOffsetSlot(firstServer, first.slot, DAY_MS);
-  return [first, await createConfirmedBooking(firstServer, { slot })];
+  const firstCheckout = await createConfirmedBooking(firstServer);
+  const slot = await createOffsetSlot(firstServer, firstCheckout.slot, DAY_MS);
+  return [firstCheckout, await createConfirmedBooking(firstServer, { slot })];
 }
 
 const listSlotIds = (results) =>

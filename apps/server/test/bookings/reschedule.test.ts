@@ -268,15 +268,20 @@ describe('refusals', () => {
   });
 
   it('returns 409 reschedule_not_allowed unless the booking is confirmed', async () => {
-    const expired = await createPendingBooking(server);
+    const expiredCheckout = await createPendingBooking(server);
     server.clock.advanceTime(HOLD_DURATION_MS);
-    const cancelled = await createConfirmedBooking(server);
-    await cancelled.user.api.post(`/bookings/${cancelled.booking.id}/cancel`);
+    const cancelledCheckout = await createConfirmedBooking(server);
+    await cancelledCheckout.user.api.post(`/bookings/${cancelledCheckout.booking.id}/cancel`);
     const venue = await createTestVenue(server, { cancellationCutoffHours: 0 });
-    const checkedIn = await createCheckedInGame(server, {
+    const checkedInGame = await createCheckedInGame(server, {
       room: await createTestRoom(server, { venue }),
     });
-    for (const result of [await createPendingBooking(server), expired, cancelled, checkedIn]) {
+    for (const result of [
+      await createPendingBooking(server),
+      expiredCheckout,
+      cancelledCheckout,
+      checkedInGame,
+    ]) {
       const slot = await createOffsetSlot(server, result.slot, DAY_MS);
       await expectRefusal(result, slot, 409, 'reschedule_not_allowed');
     }

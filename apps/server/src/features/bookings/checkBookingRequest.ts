@@ -12,6 +12,7 @@ import {
   type PaymentSplit,
 } from '@escape-room/contract';
 import { ApiError, createFieldError } from '../../http/ApiError';
+import { createDeletedCallerError } from '../users/queries';
 import type { CheckoutState } from './checkoutState';
 import { splitPayment } from './payments/splitPayment';
 
@@ -40,7 +41,7 @@ export function checkBookingRequest(
   minimumChargeCents: number,
   currentTime: Date,
 ): PaymentSplit {
-  if (state.isAccountDeleted) throw new ApiError('unauthorized', 'the account has been deleted');
+  if (state.isAccountDeleted) throw createDeletedCallerError();
   if (players < state.minPlayers || players > state.maxPlayers) {
     throw createFieldError(
       'players',

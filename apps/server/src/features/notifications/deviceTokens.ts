@@ -18,7 +18,9 @@ export async function saveDeviceToken(
       .select('id')
       .where('id', '=', sessionId)
       .forNoKeyUpdate()
-      .executeTakeFirstOrThrow(() => new ApiError('unauthorized', 'session was revoked'));
+      .executeTakeFirstOrThrow(
+        () => new ApiError('unauthorized', `session ${sessionId} is revoked`),
+      );
     await transaction
       .deleteFrom('deviceTokens')
       .where((expression) => expression.or({ sessionId, installationId }))

@@ -19,6 +19,6 @@ export async function deleteUserReviews(database: Database, userId: string): Pro
   await database.deleteFrom('reviewReports').where('reporterId', '=', userId).execute();
   await database
     .deleteFrom('hiddenAuthors')
-    .where((eb) => eb.or({ userId, authorId: userId }))
+    .where((expression) => expression.or({ userId, authorId: userId }))
     .execute();
 }

@@ -26,7 +26,7 @@ export async function listReviews(
     .innerJoin('users', 'users.id', 'reviews.userId')
     .select(['reviews.id', 'roomId', 'stars', 'text', 'reviews.createdAt', 'userId', 'users.name'])
     .where('roomId', '=', roomId)
-    .where((eb) => eb.or({ isHidden: false, userId: callerId }))
+    .where((expression) => expression.or({ isHidden: false, userId: callerId }))
     .orderBy('reviews.createdAt', 'desc')
     .orderBy('reviews.id', 'desc')
     .limit(limit + 1);
@@ -38,8 +38,12 @@ export async function listReviews(
     );
   }
   if (sortKey) {
-    query = query.where((eb) =>
-      eb(eb.refTuple('reviews.createdAt', 'reviews.id'), '<', eb.tuple(...sortKey)),
+    query = query.where((expression) =>
+      expression(
+        expression.refTuple('reviews.createdAt', 'reviews.id'),
+        '<',
+        expression.tuple(...sortKey),
+      ),
     );
   }
 

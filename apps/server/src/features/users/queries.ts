@@ -16,14 +16,16 @@ export function selectActiveUsers(database: Database): SelectQueryBuilder<DB, 'u
   return database.selectFrom('users').where('deletionRequestedAt', 'is', null);
 }
 
-/** Refuses a request that was authenticated before the user requested deletion. */
+/** Refuses a request that was authenticated before its caller requested deletion. */
+export function createDeletedCallerError(): ApiError {
+  return new ApiError('unauthorized', "the caller's deletionRequestedAt is set");
+}
+
 export async function assertUserActive(database: Database, userId: string): Promise<void> {
   await selectActiveUsers(database)
     .select('id')
     .where('id', '=', userId)
-    .executeTakeFirstOrThrow(
-      () => new ApiError('unauthorized', `user ${userId} has requested deletion`),
-    );
+    .executeTakeFirstOrThrow(createDeletedCallerError);
 }
 
 export function normalizeEmail(email: string): string {

@@ -176,8 +176,11 @@ export class BookingModel {
   }
 
   isOverlapping(booking, slot) {
-    const [first, second] = [this.slots[booking.slot], this.slots[slot]];
-    return first.room === second.room && Math.abs(first.startsAt - second.startsAt) < HOUR_MS;
+    const [bookedSlot, targetSlot] = [this.slots[booking.slot], this.slots[slot]];
+    return (
+      bookedSlot.room === targetSlot.room &&
+      Math.abs(bookedSlot.startsAt - targetSlot.startsAt) < HOUR_MS
+    );
   }
 
   isOverdueHoldOn(booking, slot) {

@@ -37,6 +37,9 @@ export async function addMember(
 
 export function assertGroupOpen(booking: LockedBooking, currentTime: Date): void {
   if (!isHoldActive(booking, currentTime)) {
-    throw new ApiError('group_closed', `the group's booking has status ${booking.status}`);
+    throw new ApiError(
+      'group_closed',
+      `group has bookingStatus ${booking.status} and deadline ${booking.holdUntil.toISOString()}`,
+    );
   }
 }

@@ -25,12 +25,20 @@ export async function startSharePayment(
 ): Promise<PaymentAttempt | null> {
   const shares = await listShares(transaction, booking.id);
   if (hasPaidShare(shares, userId) && !isBookingClosed(booking.status)) {
-    throw new ApiError('share_already_paid', 'a user pays at most one share of a group');
+    throw new ApiError(
+      'share_already_paid',
+      `user ${userId} has already paid a share of group ${booking.groupId}`,
+    );
   }
   assertGroupOpen(booking, currentTime);
   const claims = await listActiveClaims(transaction, booking.id);
   const share = findPayableShare(shares, claims, userId);
-  if (!share) throw new ApiError('no_share_available', 'every member share is paid or claimed');
+  if (!share) {
+    throw new ApiError(
+      'no_share_available',
+      `every member share of group ${booking.groupId} is paid or claimed`,
+    );
+  }
 
   let claim = claims.find((activeClaim) => activeClaim.userId === userId);
   if (!claim) {

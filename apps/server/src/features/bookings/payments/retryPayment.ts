@@ -48,11 +48,19 @@ export async function retryPayment(
   const { payment } = await runCheckoutTransaction(dependencies, request, async (transaction) => {
     const booking = await lockBooking(transaction, bookingId);
     if (!isHoldActive(booking, currentTime)) {
-      throw new ApiError('booking_not_payable', `booking has status ${booking.status}`);
+      throw new ApiError(
+        'booking_not_payable',
+        `booking has status ${booking.status} and holdUntil ${booking.holdUntil.toISOString()}`,
+      );
     }
     const payer = { userId, applyBalance: false, minimumChargeCents };
     const attempt = await startNextAttempt(transaction, booking, payer, currentTime);
-    if (!attempt) throw new ApiError('share_already_paid', "the organiser's share is paid");
+    if (!attempt) {
+      throw new ApiError(
+        'share_already_paid',
+        `the organiser's share of booking ${bookingId} is paid`,
+      );
+    }
     return { attempt };
   });
   assert(payment);

@@ -35,7 +35,7 @@ interface TextBlock {
 
 interface Layout {
   blocks: TextBlock[];
-  tearLineY: number;
+  dividerY: number;
   qrCodeY: number;
   ticketBottomY: number;
 }
@@ -47,7 +47,7 @@ const COLORS = {
   ticket: '#FBF4E6',
   text: '#171412',
   textMuted: '#625A52',
-  tearLine: '#ABA39A',
+  divider: '#ABA39A',
 };
 
 // Lengths are in points. The page has a phone's proportions, so it is legible without zooming.
@@ -116,14 +116,14 @@ function calculateLayout(pdf: PDFKit.PDFDocument, content: TicketContent): Layou
   y = addBlock(content.venueName, STYLES.title, y + GAP);
   for (const line of content.venueLines) y = addBlock(line, STYLES.caption, y);
 
-  const tearLineY = y + PADDING;
-  const qrCodeY = tearLineY + PADDING;
+  const dividerY = y + PADDING;
+  const qrCodeY = dividerY + PADDING;
   y = addBlock(content.code, { ...STYLES.display, align: 'center' }, qrCodeY + QR_CODE_SIZE + GAP);
   y = addBlock(content.instructions, { ...STYLES.caption, align: 'center' }, y);
-  return { blocks, tearLineY, qrCodeY, ticketBottomY: y + PADDING };
+  return { blocks, dividerY, qrCodeY, ticketBottomY: y + PADDING };
 }
 
-function drawBackground(pdf: PDFKit.PDFDocument, { tearLineY, ticketBottomY }: Layout): void {
+function drawBackground(pdf: PDFKit.PDFDocument, { dividerY, ticketBottomY }: Layout): void {
   const ticketHeight = ticketBottomY - PAGE_MARGIN;
   pdf.save().roundedRect(PAGE_MARGIN, PAGE_MARGIN, TICKET_WIDTH, ticketHeight, RADIUS).clip();
   pdf.rect(PAGE_MARGIN, PAGE_MARGIN, TICKET_WIDTH, ticketHeight).fill(COLORS.ticket);
@@ -135,10 +135,10 @@ function drawBackground(pdf: PDFKit.PDFDocument, { tearLineY, ticketBottomY }: L
   pdf.restore();
 
   for (const x of [PAGE_MARGIN, PAGE_MARGIN + TICKET_WIDTH]) {
-    pdf.circle(x, tearLineY, RADIUS).fill(COLORS.page);
+    pdf.circle(x, dividerY, RADIUS).fill(COLORS.page);
   }
-  pdf.moveTo(CONTENT_X, tearLineY).lineTo(CONTENT_X + CONTENT_WIDTH, tearLineY);
-  pdf.dash(4, {}).stroke(COLORS.tearLine);
+  pdf.moveTo(CONTENT_X, dividerY).lineTo(CONTENT_X + CONTENT_WIDTH, dividerY);
+  pdf.dash(4, {}).stroke(COLORS.divider);
 }
 
 function drawQrCode(pdf: PDFKit.PDFDocument, qrPayload: string, y: number): void {
