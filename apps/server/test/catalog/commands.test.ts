@@ -69,6 +69,23 @@ describe('close-slots and open-slots', () => {
     ]);
   });
 
+  it('expire an overdue hold, and close its slot', async () => {
+    const date = getSaturday(4);
+    const [slot] = await listSlots(server, roomId, date);
+    const hold = await insertSlotBooking(server, slot.id, {
+      status: 'pending_payment',
+      holdUntil: startTime,
+    });
+    expect(await runBackoffice(server, 'close-slots', 'sotano', '--date', date)).toMatchObject({
+      exitCode: 0,
+      stdout: 'Slots closed: 3\n',
+    });
+    const { rows } = await server.pool.query('SELECT status FROM bookings WHERE id = $1', [
+      hold.id,
+    ]);
+    expect(rows).toEqual([{ status: 'expired' }]);
+  });
+
   it('close the open slots of a date, and fail with the held and booked ones', async () => {
     const date = getSaturday(3);
     const [firstSlot, secondSlot] = await listSlots(server, roomId, date);

@@ -1,7 +1,8 @@
 import { DAY_MS } from '@escape-room/contract';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, beforeEach, describe, expect, it, onTestFinished } from 'vitest';
-import { closeSlots, openSlots } from '../../src/features/catalog/slotClosure';
+import { closeSlots } from '../../src/features/bookings/closeSlots';
+import { openSlots } from '../../src/features/catalog/slotClosure';
 import { insertSlotBooking, listSlots, listSlotStatuses } from '../support/catalog';
 import {
   getSampleDirectory,
@@ -141,6 +142,16 @@ describe('a second import', () => {
     await server.database.updateTable('bookings').set({ status: 'cancelled' }).execute();
     await openSlots(server, { roomKey: 'sotano', date: SATURDAY });
     expect(await listStatuses(SATURDAY)).toEqual(['14:45 open', '22:00 open']);
+  });
+
+  it('does not hide from closeSlots a booking whose time left the schedule', async () => {
+    const [slot] = await listSlots(server, (await getRoom('sotano')).id, SATURDAY);
+    const { code } = await insertSlotBooking(server, slot.id);
+    await importSchedule('sotano,sat,20:00');
+    expect(await closeSlots(server, { roomKey: 'sotano', date: SATURDAY })).toMatchObject({
+      closedCount: 1,
+      conflictingBookings: [{ code }],
+    });
   });
 
   it('restores the same slots when a start time returns to the schedule', async () => {

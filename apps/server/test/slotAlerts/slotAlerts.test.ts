@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOLD_DURATION_MS, HOUR_MS, MINUTE_MS } from '@escape-room/contract';
 import { addDays } from '@escape-room/i18n';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
-import { closeSlots, openSlots } from '../../src/features/catalog/slotClosure';
+import { closeSlots } from '../../src/features/bookings/closeSlots';
+import { openSlots } from '../../src/features/catalog/slotClosure';
 import { notifySubscribers } from '../../src/features/slotAlerts/notifySubscribers';
 import {
   createConfirmedBooking,

@@ -1,7 +1,8 @@
 import { isBookingPaid } from '@escape-room/contract';
 import type { Command } from 'commander';
 import * as z from 'zod';
-import { closeSlots, openSlots, type SlotSelection } from '../../features/catalog/slotClosure';
+import { closeSlots } from '../../features/bookings/closeSlots';
+import { openSlots, type SlotSelection } from '../../features/catalog/slotClosure';
 import { CommandError } from '../../runCommand';
 import { createArgumentParser, parseDateArgument } from '../argumentParsers';
 import type { RunWithContext } from '../context';

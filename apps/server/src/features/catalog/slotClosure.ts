@@ -1,10 +1,9 @@
-import type { BookingStatus } from '@escape-room/contract';
 import { sql } from 'kysely';
 import type { Transaction } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
 import { CommandError } from '../../runCommand';
 import { normalizeCatalogKey } from './normalizeCatalogKey';
-import { ACTIVE_STATUSES_SQL, BOOKING_OVERLAPS_SLOT_SQL } from './slotAvailability';
+import { ACTIVE_STATUSES_SQL } from './slotAvailability';
 import { enqueueSlotRelease, type RoomInterval } from './slotRelease';
 
 /** date and time are in the venue's time zone. Without time, it selects the whole date. */
@@ -14,15 +13,8 @@ export interface SlotSelection {
   time?: string;
 }
 
-interface ConflictingBooking {
-  slotIds: string[];
-  code: string;
-  status: BookingStatus;
-  localStart: string;
-}
-
-/** Locks the room, and returns the ids of its selected future slots. */
-async function lockSelectedSlots(
+/** Locks the room, and returns the ids of the selected future slots that are scheduled or in use. */
+export async function lockSelectedSlots(
   transaction: Transaction,
   { roomKey, date, time }: SlotSelection,
   currentTime: Date,
@@ -36,7 +28,9 @@ async function lockSelectedSlots(
   const { rows } = await sql<{ id: string }>`
     SELECT slots.id FROM slots, venues, timezone(venues.time_zone, slots.starts_at) AS local_start
     WHERE slots.room_id = ${room.id} AND venues.id = ${room.venueId}
-      AND slots.starts_at > ${currentTime} AND (slots.is_scheduled OR slots.is_closed)
+      AND slots.starts_at > ${currentTime}
+      AND (slots.is_scheduled OR slots.is_closed OR EXISTS (
+        SELECT FROM bookings WHERE slot_id = slots.id AND status IN (${sql.raw(ACTIVE_STATUSES_SQL)})))
       AND local_start::date = ${date} AND local_start::time = coalesce(${time}, local_start::time)
     `.execute(transaction);
   if (rows.length === 0) {
@@ -48,7 +42,7 @@ async function lockSelectedSlots(
 }
 
 /** Returns the interval of each slot that changed. */
-async function setSlotsClosed(
+export async function setSlotsClosed(
   transaction: Transaction,
   slotIds: string[],
   isClosed: boolean,
@@ -59,32 +53,6 @@ async function setSlotsClosed(
     RETURNING room_id, starts_at, starts_at + make_interval(mins => duration_min) AS ends_at
     `.execute(transaction);
   return rows;
-}
-
-/** Closes the selected slots that overlap no active booking, and returns the bookings that do. */
-export function closeSlots(
-  { database, clock }: Dependencies<'database' | 'clock'>,
-  selection: SlotSelection,
-): Promise<{ closedCount: number; conflictingBookings: ConflictingBooking[] }> {
-  return database.transaction().execute(async (transaction) => {
-    const slotIds = await lockSelectedSlots(transaction, selection, clock.getCurrentTime());
-    // An overdue hold conflicts until the expiry job has run, since an approval still confirms it.
-    const { rows: conflictingBookings } = await sql<ConflictingBooking>`
-      SELECT array_agg(slots.id) AS slot_ids, bookings.code, bookings.status,
-        to_char(bookings.starts_at AT TIME ZONE venues.time_zone, 'YYYY-MM-DD HH24:MI') AS local_start
-      FROM slots
-        JOIN rooms ON rooms.id = slots.room_id
-        JOIN venues ON venues.id = rooms.venue_id
-        JOIN bookings ON ${sql.raw(BOOKING_OVERLAPS_SLOT_SQL)}
-      WHERE slots.id = ANY(${slotIds}) AND bookings.status IN (${sql.raw(ACTIVE_STATUSES_SQL)})
-      GROUP BY bookings.id, venues.id ORDER BY bookings.starts_at`.execute(transaction);
-    const occupiedSlotIds = conflictingBookings.flatMap((booking) => booking.slotIds);
-    const freeSlotIds = slotIds.filter((slotId) => !occupiedSlotIds.includes(slotId));
-    return {
-      closedCount: (await setSlotsClosed(transaction, freeSlotIds, true)).length,
-      conflictingBookings,
-    };
-  });
 }
 
 /** Reverses closeSlots, and returns the number of slots that were closed. */
