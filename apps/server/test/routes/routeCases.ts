@@ -2,9 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { addMilliseconds, HOUR_MS } from '@escape-room/contract';
 import { getPhotoKey } from '../../src/features/catalog/photoUrls';
 import { saveFinishPhoto } from '../../src/features/checkIns/finishPhoto';
-import { createDeletionToken } from '../../src/features/legal/deletionTokens';
 import { saveAvatar } from '../../src/features/users/avatar';
-import { createResetToken } from '../../src/features/users/resetTokens';
+import { createMailedToken } from '../../src/features/users/mailedTokens';
 import { createEmail } from '../support/accounts';
 import {
   createConfirmedBooking,
@@ -82,14 +81,17 @@ async function createCompletedGame(server) {
   return game;
 }
 
-async function createMailedToken(server, createToken) {
+async function createTokenFields(server, tableName) {
   const { id } = await createTestUser(server);
   const expiresAt = addMilliseconds(server.clock.getCurrentTime(), HOUR_MS);
-  return { token: await createToken(server.database, id, expiresAt) };
+  return { token: await createMailedToken(server.database, tableName, id, expiresAt) };
 }
 
 async function createResetFields(server) {
-  return { ...(await createMailedToken(server, createResetToken)), password: 'new password 1' };
+  return {
+    ...(await createTokenFields(server, 'passwordResetTokens')),
+    password: 'new password 1',
+  };
 }
 
 async function createSavedRoomRequest(server) {
@@ -156,11 +158,11 @@ export const ROUTE_CASES = {
   'GET /delete-account/sent': [PUBLIC, buildStaticRequest()],
   'GET /delete-account/confirm': [
     PUBLIC,
-    async (server) => ({ query: await createMailedToken(server, createDeletionToken) }),
+    async (server) => ({ query: await createTokenFields(server, 'accountDeletionTokens') }),
   ],
   'POST /delete-account/confirm': [
     PUBLIC,
-    async (server) => ({ form: await createMailedToken(server, createDeletionToken) }),
+    async (server) => ({ form: await createTokenFields(server, 'accountDeletionTokens') }),
   ],
   'GET /delete-account/confirmed': [PUBLIC, buildStaticRequest()],
 
@@ -200,7 +202,7 @@ export const ROUTE_CASES = {
   ],
   'GET /reset-password': [
     PUBLIC,
-    async (server) => ({ query: await createMailedToken(server, createResetToken) }),
+    async (server) => ({ query: await createTokenFields(server, 'passwordResetTokens') }),
   ],
   'POST /reset-password': [PUBLIC, async (server) => ({ form: await createResetFields(server) })],
 

@@ -1,8 +1,7 @@
-import type { Database } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
 import { enqueueJob } from '../../jobs/job';
 import { deleteAccountJob } from '../users/deleteAccountJob';
-import { generateMailedToken, hashMailedToken } from '../users/mailedTokens';
+import { hashMailedToken } from '../users/mailedTokens';
 import { selectActiveUsers } from '../users/queries';
 
 export interface DeletionSummary {
@@ -10,19 +9,6 @@ export interface DeletionSummary {
   email: string;
   balanceCents: number;
   upcomingBookingCount: number;
-}
-
-export async function createDeletionToken(
-  database: Database,
-  userId: string,
-  expiresAt: Date,
-): Promise<string> {
-  const token = generateMailedToken();
-  await database
-    .insertInto('accountDeletionTokens')
-    .values({ tokenHash: hashMailedToken(token), userId, expiresAt })
-    .execute();
-  return token;
 }
 
 /** Resolves to undefined if token is unknown, expired or used. */

@@ -6,8 +6,8 @@ import { consumeRateLimit, type RateLimit } from '../../http/rateLimiter';
 import { defineJob, enqueueJob } from '../../jobs/job';
 import { PLAYER_MAIL_POLICY } from '../../jobs/jobPolicies';
 import { renderMail } from '../../mail/renderMail';
+import { createMailedToken } from '../users/mailedTokens';
 import { findRecipient, findUserByEmail } from '../users/queries';
-import { createDeletionToken } from './deletionTokens';
 
 export const DELETION_CONFIRMATION_PATH = '/delete-account/confirm';
 
@@ -46,7 +46,7 @@ export async function mailDeletionLink(
   if (!recipient) return;
 
   const expiresAt = addMilliseconds(clock.getCurrentTime(), TOKEN_LIFETIME_MS);
-  const token = await createDeletionToken(database, userId, expiresAt);
+  const token = await createMailedToken(database, 'accountDeletionTokens', userId, expiresAt);
   const text = deletionRequestText[recipient.language].mail;
   await mailSender.sendMail({
     to: recipient.email,

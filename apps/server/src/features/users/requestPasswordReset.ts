@@ -6,10 +6,10 @@ import { consumeRateLimit } from '../../http/rateLimiter';
 import { defineJob, enqueueJob } from '../../jobs/job';
 import { PLAYER_MAIL_POLICY } from '../../jobs/jobPolicies';
 import { renderMail } from '../../mail/renderMail';
+import { createMailedToken } from './mailedTokens';
 import { findRecipient, findUserByEmail } from './queries';
 import { RESET_REQUEST_LIMIT } from './rateLimits';
 import { RESET_PAGE_PATH } from './resetPage';
-import { createResetToken } from './resetTokens';
 
 const RESET_TOKEN_LIFETIME_MS = 30 * MINUTE_MS;
 
@@ -48,7 +48,7 @@ export async function sendResetMail(
   const recipient = await findRecipient(database, payload.userId);
   if (!recipient) return;
 
-  const token = await createResetToken(database, payload.userId, expiresAt);
+  const token = await createMailedToken(database, 'passwordResetTokens', payload.userId, expiresAt);
   const text = passwordResetText[recipient.language].mail;
   await mailSender.sendMail({
     to: recipient.email,

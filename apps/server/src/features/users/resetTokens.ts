@@ -1,19 +1,6 @@
 import type { Database } from '../../database/connection';
-import { generateMailedToken, hashMailedToken } from './mailedTokens';
+import { hashMailedToken } from './mailedTokens';
 import { selectActiveUsers, type UserRow } from './queries';
-
-export async function createResetToken(
-  database: Database,
-  userId: string,
-  expiresAt: Date,
-): Promise<string> {
-  const token = generateMailedToken();
-  await database
-    .insertInto('passwordResetTokens')
-    .values({ tokenHash: hashMailedToken(token), userId, expiresAt })
-    .execute();
-  return token;
-}
 
 export function findUserByResetToken(
   database: Database,

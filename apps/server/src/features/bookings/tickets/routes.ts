@@ -13,7 +13,7 @@ import { ApiError } from '../../../http/ApiError';
 import { parseInput } from '../../../http/parseInput';
 import { registerEndpoint } from '../../../http/registerEndpoint';
 import { createSignedUrl } from '../../../http/signedUrl';
-import { findRecipient } from '../../users/queries';
+import { createDeletedCallerError, findRecipient } from '../../users/queries';
 import { assertTicketHolder } from '../ticketHolders';
 import { getTicket, type Ticket } from './queries';
 import { renderCalendarFile } from './renderCalendarFile';
@@ -52,7 +52,7 @@ export function registerTicketRoutes(
     await assertTicketHolder(database, bookingId, userId);
     const { id } = await getPaidTicket(database, bookingId);
     const recipient = await findRecipient(database, userId);
-    if (!recipient) throw new ApiError('unauthorized', 'account was deleted');
+    if (!recipient) throw createDeletedCallerError();
     return createSignedUrl(dependencies, 'GET', getDownloadPath(id, recipient.language, extension));
   }
 
