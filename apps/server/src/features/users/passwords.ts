@@ -4,7 +4,7 @@ import { Semaphore } from 'async-mutex';
 /** Keyboards differ in whether they compose accented letters. */
 const NORMALIZATION_FORM = 'NFKC';
 
-/** Argon2 shares libuv's 4 threads with token verification, file access and DNS lookups. */
+/** Argon2 shares libuv's 4 threads with file access and DNS lookups. */
 const MAX_CONCURRENT_HASH_COUNT = 2;
 const hashSemaphore = new Semaphore(MAX_CONCURRENT_HASH_COUNT);
 
