@@ -1,6 +1,6 @@
 import type { Dependencies } from '../dependencies';
 
-export type BackofficeContext = Dependencies<'database' | 'clock' | 'fileStorage'>;
+type BackofficeContext = Dependencies<'database' | 'clock' | 'fileStorage'>;
 
 /** Connects to the database, runs action, and disconnects. `--help` never calls it. */
 export type RunWithContext = (

@@ -4,7 +4,7 @@ export interface MailContent {
   html: string;
 }
 
-export interface MailMessage extends MailContent {
+interface MailMessage extends MailContent {
   to: string;
   replyTo?: string;
   attachments?: { filename: string; contentType: string; content: Buffer }[];

@@ -1,6 +1,6 @@
 import type { DeviceToken, PushData } from '@escape-room/contract';
 
-export interface PushMessage {
+interface PushMessage {
   title: string;
   body: string;
   data: PushData;
