@@ -1,4 +1,4 @@
-import type { BookingPeriod } from '@escape-room/contract';
+import { getPaymentReturnPath, type BookingPeriod } from '@escape-room/contract';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import {
   useNavigation,
@@ -63,7 +63,8 @@ export const MAIN_PATHS: PathConfigMap<MainParamList> = {
   },
   RoomDetail: { path: 'rooms/:roomId', parse: { players: Number } },
   Checkout: { path: 'checkout/:roomId/:slotId', parse: { players: Number } },
-  PaymentStatus: 'payments/:paymentId',
+  // The alias is the provider's return URL, which opens an installed app as an app link.
+  PaymentStatus: { path: 'payments/:paymentId', alias: [getPaymentReturnPath(':paymentId')] },
   BookingDetail: 'bookings/:bookingId',
   BookingPdf: 'bookings/:bookingId/pdf',
   Reschedule: 'bookings/:bookingId/reschedule',

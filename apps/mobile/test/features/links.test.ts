@@ -38,6 +38,16 @@ it('puts the tabs under a linked screen and parses its params', () => {
   );
 });
 
+it.each([
+  'escaperoom://payments/p-1',
+  'https://example.com/payment-return/p-1?payment_id=9&status=approved',
+])('opens the payment from %s', (url) => {
+  expect(parseMainLink(url)?.routes).toMatchObject([
+    { name: 'Tabs' },
+    { name: 'PaymentStatus', params: { paymentId: 'p-1' } },
+  ]);
+});
+
 it('opens a link that arrives while signed in', async () => {
   await renderApp(api, createFakeDeviceServices({ session: createTestSession() }));
   await screen.findByRole('button', { name: /^Profile/ });
