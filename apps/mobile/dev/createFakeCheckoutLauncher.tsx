@@ -3,13 +3,14 @@ import { useMutation } from '@tanstack/react-query';
 import ky from 'ky';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import type { ReactElement } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { CheckoutLauncher, CheckoutViewProps } from '../src/device/DeviceServices';
 import { useLanguage } from '../src/i18n/useLanguage';
 import { AppFrame } from '../src/ui/AppFrame';
 import { Banner } from '../src/ui/Banner';
 import { Button } from '../src/ui/Button';
 import { IconCircle } from '../src/ui/IconCircle';
+import { QueuedModal } from '../src/ui/QueuedModal';
 import { Screen } from '../src/ui/Screen';
 import { Text } from '../src/ui/Text';
 import { spacing } from '../src/ui/theme';
@@ -60,7 +61,7 @@ export function createFakeCheckoutLauncher(apiUrl: string): CheckoutLauncher {
     );
 
     return (
-      <Modal aria-label={text.title} statusBarTranslucent onRequestClose={() => onClose()}>
+      <QueuedModal aria-label={text.title} onRequestClose={() => onClose()}>
         <AppFrame>
           <Screen title={text.title} hasBackButton={false} footer={footer}>
             <View style={styles.summary}>
@@ -72,7 +73,7 @@ export function createFakeCheckoutLauncher(apiUrl: string): CheckoutLauncher {
             </View>
           </Screen>
         </AppFrame>
-      </Modal>
+      </QueuedModal>
     );
   }
 

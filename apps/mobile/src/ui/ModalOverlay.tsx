@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Platform, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { QueuedModal } from './QueuedModal';
 import { createThemedStyles, MAX_COLUMN_WIDTH, radius, spacing } from './theme';
 
 // react-native-web withholds the dialog role and the focus trap until its animation has ended.
@@ -33,11 +34,8 @@ export function ModalOverlay({
     : { paddingBottom: insets.bottom };
 
   return (
-    <Modal
-      transparent
+    <QueuedModal
       animationType={ANIMATION_TYPE}
-      statusBarTranslucent
-      navigationBarTranslucent
       aria-label={accessibilityLabel}
       onRequestClose={() => onClose()}
     >
@@ -66,7 +64,7 @@ export function ModalOverlay({
           {children}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </QueuedModal>
   );
 }
 

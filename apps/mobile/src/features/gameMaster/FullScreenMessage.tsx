@@ -1,8 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, ScrollView, StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppFrame } from '../../ui/AppFrame';
+import { QueuedModal } from '../../ui/QueuedModal';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { SCREEN_GUTTER, spacing, typography, useTheme } from '../../ui/theme';
@@ -38,13 +39,7 @@ export function FullScreenMessage({
   useAnnouncement(`${title}. ${message}`);
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      transparent
-      aria-label={title}
-      onRequestClose={() => onClose()}
-    >
+    <QueuedModal aria-label={title} onRequestClose={() => onClose()}>
       <AppFrame>
         <StatusBar barStyle="dark-content" />
         <Screen isScrollable={false} footer={actions}>
@@ -75,7 +70,7 @@ export function FullScreenMessage({
           </ScrollView>
         </Screen>
       </AppFrame>
-    </Modal>
+    </QueuedModal>
   );
 }
 
