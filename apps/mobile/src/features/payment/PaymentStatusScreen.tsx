@@ -24,9 +24,15 @@ import { FinalStageActions } from './FinalStageActions';
 import { getPaymentStage, isPayableStage } from './getPaymentStage';
 import { PaymentStageMessage } from './PaymentStageMessage';
 import { RetryPaymentButton } from './RetryPaymentButton';
+import { useHasScreenAppeared } from './useHasScreenAppeared';
 import { usePollingPeriod } from './usePollingPeriod';
 
-function PaymentStatus({ paymentId }: { paymentId: string }): ReactElement {
+interface PaymentStatusProps {
+  paymentId: string;
+  hasScreenAppeared: boolean;
+}
+
+function PaymentStatus({ paymentId, hasScreenAppeared }: PaymentStatusProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const { CheckoutView } = useDeviceServices().checkoutLauncher;
@@ -99,6 +105,7 @@ function PaymentStatus({ paymentId }: { paymentId: string }): ReactElement {
 
   const { amountCents, checkoutUrl } = payment;
   const isPayable = isPayableStage(stage);
+  const isCheckoutOpen = checkoutState === 'open' && (hasScreenAppeared || launchCount > 0);
   const needsNewAttempt = stage === 'rejected' || stage === 'unreachable';
   const holdUntil = booking?.holdUntil ?? findUserShare(group, payment.userId)?.claimedUntil;
   const footer = stage !== 'paid' && (
@@ -126,7 +133,7 @@ function PaymentStatus({ paymentId }: { paymentId: string }): ReactElement {
       <PaymentStageMessage stage={stage} amountCents={amountCents}>
         {isPayable && holdUntil ? <CountdownBadge endsAt={holdUntil} /> : null}
       </PaymentStageMessage>
-      {isPayable && checkoutState === 'open' && checkoutUrl !== null && (
+      {isPayable && isCheckoutOpen && checkoutUrl !== null && (
         <CheckoutView
           key={launchCount}
           paymentId={paymentId}
@@ -141,6 +148,9 @@ function PaymentStatus({ paymentId }: { paymentId: string }): ReactElement {
 
 export function PaymentStatusScreen({ route }: MainScreenProps<'PaymentStatus'>): ReactElement {
   const { paymentId } = route.params;
+  const hasScreenAppeared = useHasScreenAppeared();
   // A retry changes the param, and each attempt has its own checkout state and polling period.
-  return <PaymentStatus key={paymentId} paymentId={paymentId} />;
+  return (
+    <PaymentStatus key={paymentId} paymentId={paymentId} hasScreenAppeared={hasScreenAppeared} />
+  );
 }
