@@ -1,5 +1,7 @@
 import type { Session } from '@escape-room/contract';
 import { getErrorCode } from '../api/ApiError';
+import { createStore } from '../createStore';
+import { createTaskQueue } from '../createTaskQueue';
 import type { DeviceServices } from '../device/DeviceServices';
 import { deleteAccountData } from './accountStorage';
 import { readSecret, writeSecret, type Secret } from './storedSecret';
@@ -29,22 +31,14 @@ export function createSessionStore(
   revokeToken: (token: string) => Promise<void>,
 ): SessionStore {
   const { secureStorage } = deviceServices;
-  const listeners = new Set<() => void>();
-  let state: SessionState | null = null;
-  let lastUpdate: Promise<unknown> = Promise.resolve();
-
-  function setState(nextState: SessionState): void {
-    state = nextState;
-    listeners.forEach((listener) => listener());
-  }
+  const { getState, setState, subscribe } = createStore<SessionState | null>(null);
+  const enqueueUpdate = createTaskQueue();
 
   /** Runs read-modify-write cycles in order, so that a late revocation cannot undo a sign-in. */
   function updateSecret(getNextSecret: (secret: Secret) => Secret): Promise<void> {
-    const update = lastUpdate.then(async () =>
+    return enqueueUpdate(async () =>
       writeSecret(secureStorage, getNextSecret(await readSecret(secureStorage))),
     );
-    lastUpdate = Promise.allSettled([update]);
-    return update;
   }
 
   async function revokeEndedSessions(): Promise<void> {
@@ -74,7 +68,7 @@ export function createSessionStore(
   }
 
   async function endSession(endReason: SessionEndReason): Promise<void> {
-    const token = state?.session?.token;
+    const token = getState()?.session?.token;
     setState({ session: null, endReason });
     if (token === undefined) return;
     await Promise.all([
@@ -89,11 +83,8 @@ export function createSessionStore(
   }
 
   return {
-    getState: () => state,
-    subscribe: (listener) => {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    getState,
+    subscribe,
     restoreSession,
     startSession,
     endSession,

@@ -2,6 +2,8 @@ import { gameMasterEndpoints, HTTP_STATUS_BY_ERROR_CODE, SECOND_MS } from '@esca
 import * as z from 'zod';
 import { ApiError, isClientError } from '../../api/ApiError';
 import type { ApiClient } from '../../api/createApiClient';
+import { createStore } from '../../createStore';
+import { createTaskQueue } from '../../createTaskQueue';
 import type { PhotoStore } from '../../device/DeviceServices';
 import type { AccountStorage } from '../../session/accountStorage';
 import { readStoredValue } from '../../session/readStoredValue';
@@ -46,6 +48,10 @@ interface UploadQueueOptions {
   onFailed: () => void;
 }
 
+async function readStoredUploads(storage: AccountStorage): Promise<Upload[]> {
+  return (await readStoredValue(storage, STORAGE_KEY, z.array(uploadSchema))) ?? [];
+}
+
 async function sendPhoto(
   { apiClient, photoStore }: UploadQueueOptions,
   { bookingId, photoKey }: Upload,
@@ -62,21 +68,29 @@ async function sendPhoto(
 
 export function createUploadQueue(options: UploadQueueOptions): UploadQueue {
   const { photoStore, storage, onUploaded, onFailed } = options;
-  const listeners = new Set<() => void>();
-  let uploads: readonly Upload[] = [];
+  const {
+    getState: getUploads,
+    setState: setUploads,
+    subscribe,
+  } = createStore<readonly Upload[]>([]);
+  const enqueueWrite = createTaskQueue();
   let isStopped = false;
 
-  function setUploads(nextUploads: readonly Upload[]): void {
-    uploads = nextUploads;
-    listeners.forEach((listener) => listener());
-  }
-
   async function storeUpload(bookingId: string, upload: Upload | null): Promise<void> {
-    const otherUploads = uploads.filter((otherUpload) => otherUpload.bookingId !== bookingId);
-    setUploads(upload ? [...otherUploads, upload] : otherUploads);
-    const serializedUploads = JSON.stringify(z.array(uploadSchema).parse(uploads));
+    function replaceUpload(uploads: readonly Upload[]): Upload[] {
+      return uploads
+        .filter((otherUpload) => otherUpload.bookingId !== bookingId)
+        .concat(upload ?? []);
+    }
+
+    setUploads(replaceUpload(getUploads()));
+    const pendingWrite = enqueueWrite(async () => {
+      // The stored queue also has the uploads of other browser tabs.
+      const uploads = replaceUpload(await readStoredUploads(storage));
+      await storage.setItem(STORAGE_KEY, JSON.stringify(z.array(uploadSchema).parse(uploads)));
+    });
     // A failed write, as on a full disk, must not prevent the upload itself.
-    await Promise.allSettled([storage.setItem(STORAGE_KEY, serializedUploads)]);
+    await Promise.allSettled([pendingWrite]);
   }
 
   const removeUpload: UploadQueue['removeUpload'] = async ({ bookingId, photoKey }) => {
@@ -111,14 +125,12 @@ export function createUploadQueue(options: UploadQueueOptions): UploadQueue {
   };
 
   return {
-    getUploads: () => uploads,
-    subscribe: (listener) => {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    getUploads,
+    subscribe,
     restoreUploads: async () => {
       isStopped = false;
-      setUploads((await readStoredValue(storage, STORAGE_KEY, z.array(uploadSchema))) ?? []);
+      const uploads = await readStoredUploads(storage);
+      setUploads(uploads);
       await Promise.all(uploads.filter(({ hasFailed }) => !hasFailed).map(startUpload));
     },
     startUpload,
