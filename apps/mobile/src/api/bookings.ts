@@ -13,6 +13,7 @@ import { useQueryClient, type QueryClient, type QueryKey } from '@tanstack/react
 import { useEffect } from 'react';
 import { BOOKING_DEPENDENT_ENDPOINTS, useBookingInvalidation } from './bookingInvalidation';
 import { storeGroup } from './groups';
+import { listPageItems } from './pageItems';
 import { getQueryKey } from './queryKeys';
 import { useApiMutation, type ApiMutationResult } from './useApiMutation';
 import {
@@ -70,15 +71,14 @@ export function useBookingListQuery(
     listBookings,
     { query: { period, limit: PAGE_SIZE_BY_PERIOD[period] } },
     {
-      refetchInterval: ({ state }) =>
-        getPollingInterval(state.data?.pages.flatMap(({ items }) => items)),
+      refetchInterval: ({ state }) => getPollingInterval(listPageItems(state.data)),
       ...options,
     },
   );
 
   const { data, dataUpdatedAt } = query;
   useEffect(() => {
-    for (const booking of data?.pages.flatMap(({ items }) => items) ?? []) {
+    for (const booking of listPageItems(data)) {
       const queryKey = getBookingKey(booking.id);
       if ((queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0) < dataUpdatedAt) {
         queryClient.setQueryData(queryKey, booking, { updatedAt: dataUpdatedAt });

@@ -1,5 +1,7 @@
-import { notificationEndpoints, SECOND_MS } from '@escape-room/contract';
+import { notificationEndpoints, notificationKindSchema, SECOND_MS } from '@escape-room/contract';
+import type { InfiniteData } from '@tanstack/react-query';
 import type { ApiResponse } from './createApiClient';
+import { filterPageItems } from './pageItems';
 import { useApiMutation, type ApiMutationResult } from './useApiMutation';
 import { usePagedApiQuery, type PagedQueryResult } from './useApiQuery';
 
@@ -8,11 +10,18 @@ const { listNotifications, markNotificationRead, markAllNotificationsRead } = no
 /** Browsers, and phones without the push permission, learn of new items only by polling. */
 const POLLING_INTERVAL_MS = 30 * SECOND_MS;
 
-export function useNotificationsQuery(): PagedQueryResult<ApiResponse<typeof listNotifications>> {
+type InboxPage = ApiResponse<typeof listNotifications>;
+
+/** A server that is newer than the installed app can send a kind for which it has no text. */
+function omitUnknownKinds(data: InfiniteData<InboxPage>): InfiniteData<InboxPage> {
+  return filterPageItems(data, ({ kind }) => notificationKindSchema.safeParse(kind).success);
+}
+
+export function useNotificationsQuery(): PagedQueryResult<InboxPage> {
   return usePagedApiQuery(
     listNotifications,
     { query: {} },
-    { refetchInterval: POLLING_INTERVAL_MS },
+    { refetchInterval: POLLING_INTERVAL_MS, select: omitUnknownKinds },
   );
 }
 

@@ -6,10 +6,16 @@ import type {
   PersistedClient,
   PersistQueryClientProviderProps,
 } from '@tanstack/react-query-persist-client';
+import { migrateResponse } from './migrateResponse';
 import { PERSISTED_ENDPOINTS, type PersistedEndpoint } from './persistedEndpoints';
 import { isPagedQueryKey } from './queryKeys';
+import { getServerTimeOffsetMs, restoreServerTimeOffset } from './serverTime';
 
 type DehydratedQuery = DehydratedState['queries'][number];
+
+interface StoredClient extends PersistedClient {
+  serverTimeOffsetMs: number;
+}
 
 const WRITE_THROTTLE_MS = 250;
 
@@ -46,19 +52,24 @@ function serializeClient(client: PersistedClient): string {
       .slice(0, maxQueryCount)
       .map((query) => prepareQuery(query, maxPageCount)),
   );
-  return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
+  return JSON.stringify({
+    ...client,
+    clientState: { queries, mutations: [] },
+    serverTimeOffsetMs: getServerTimeOffsetMs(),
+  } satisfies StoredClient);
 }
 
-function matchesContract({ queryKey, state: { data } }: DehydratedQuery): boolean {
+/** Modifies the query's data, and returns whether it then matches the contract. */
+function migrateQuery({ queryKey, state: { data } }: DehydratedQuery): boolean {
   const schema = findPersistedEndpoint(queryKey)?.endpoint.response;
   const responses = isPagedQueryKey(queryKey) ? (data as InfiniteData<unknown>).pages : [data];
-  return responses.every((response) => schema?.safeParse(response).success);
+  return responses.every((response) => schema && migrateResponse(response, schema));
 }
 
-/** After an app update, drops only the responses whose shape has changed. */
 function deserializeClient(serializedClient: string): PersistedClient {
-  const client = JSON.parse(serializedClient) as PersistedClient;
-  const queries = client.clientState.queries.filter(matchesContract);
+  const { serverTimeOffsetMs, ...client } = JSON.parse(serializedClient) as StoredClient;
+  restoreServerTimeOffset(serverTimeOffsetMs);
+  const queries = client.clientState.queries.filter(migrateQuery);
   return { ...client, clientState: { queries, mutations: [] } };
 }
 

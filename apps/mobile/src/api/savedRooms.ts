@@ -13,6 +13,7 @@ import {
   type QueryClient,
 } from '@tanstack/react-query';
 import { useApiClient } from './apiContext';
+import { filterPageItems } from './pageItems';
 import { getPagedQueryKey, getQueryKey, invalidateEndpoints } from './queryKeys';
 import { useApiQuery, usePagedApiQuery, type PagedQueryResult } from './useApiQuery';
 
@@ -40,18 +41,7 @@ interface SavedRoomChange {
   isSaved: boolean;
 }
 
-export function omitRooms<Pages extends RoomPages>(
-  data: Pages,
-  isOmitted: (roomId: string) => boolean,
-): Pages {
-  const pages = data.pages.map((page) => ({
-    ...page,
-    items: page.items.filter(({ id }) => !isOmitted(id)),
-  }));
-  return { ...data, pages };
-}
-
-function applyConfirmedChange(
+export function applyConfirmedChange(
   queryClient: QueryClient,
   list: SavedList,
   { roomId, isSaved }: SavedRoomChange,
@@ -67,7 +57,7 @@ function applyConfirmedChange(
   );
   queryClient.setQueryData<RoomPages>(
     getPagedQueryKey(listEndpoint, LIST_INPUT),
-    (data) => data && omitRooms(data, (id) => id === roomId && !isSaved),
+    (data) => data && filterPageItems(data, ({ id }) => id !== roomId || isSaved),
   );
   void invalidateEndpoints(queryClient, [savedRoomEndpoints.getSavedRoomIds, listEndpoint]);
   if (list === 'played') {
@@ -98,7 +88,7 @@ export function useSavedRoomPredicate(list: SavedList): (roomId: string) => bool
 export function useSavedRoomsQuery(list: SavedList): PagedQueryResult<Page<RoomSummary>> {
   const pendingChanges = usePendingChanges(list);
   return usePagedApiQuery(LIST_DEFINITIONS[list].listEndpoint, LIST_INPUT, {
-    select: (data) => omitRooms(data, (roomId) => pendingChanges.get(roomId) === false),
+    select: (data) => filterPageItems(data, ({ id }) => pendingChanges.get(id) !== false),
   });
 }
 

@@ -1,4 +1,5 @@
 import {
+  bookingEndpoints,
   catalogEndpoints,
   DAY_MS,
   notificationEndpoints,
@@ -11,6 +12,7 @@ import {
 import { createQueryClient } from '../../src/api/createQueryClient';
 import { getPagedQueryKey, getQueryKey } from '../../src/api/queryKeys';
 import { createPersistOptions } from '../../src/api/queryPersistence';
+import { createTestBooking } from '../support/bookingFactories';
 import { createTestInboxPage, createTestSession } from '../support/factories';
 import { createFakeDeviceServices } from '../support/fakeDeviceServices';
 
@@ -29,6 +31,15 @@ async function restartQueryClient(queryClient, downtimeMs = 0) {
   const restoredClient = createQueryClient();
   await persistQueryClientRestore({ queryClient: restoredClient, ...options });
   return restoredClient;
+}
+
+/** The server time offset is module state, which a restart resets. */
+function reloadModules() {
+  jest.resetModules();
+  return {
+    ...jest.requireActual('../../src/api/queryPersistence'),
+    ...jest.requireActual('../../src/api/serverTime'),
+  };
 }
 
 it('keeps a response for a year, both stored and unobserved in memory', async () => {
@@ -68,6 +79,46 @@ it('drops availability, and responses that no longer match the contract', async 
   const queries = (await restartQueryClient(queryClient)).getQueryCache().getAll();
 
   expect(queries.map(({ queryKey }) => queryKey)).toEqual([PROFILE_KEY]);
+});
+
+it('keeps tickets that were stored before the contract gained a nullable field', async () => {
+  const booking = createTestBooking();
+  const storedBooking = {
+    ...booking,
+    review: undefined,
+    venue: { ...booking.venue, phone: undefined },
+  };
+  const detailKey = getQueryKey(bookingEndpoints.getBooking, { params: { id: booking.id } });
+  const listKey = getPagedQueryKey(bookingEndpoints.listBookings);
+  const queryClient = createQueryClient();
+  queryClient.setQueryData(detailKey, storedBooking);
+  queryClient.setQueryData(listKey, {
+    pages: [{ items: [storedBooking], nextCursor: null }],
+    pageParams: [null],
+  });
+
+  const restoredClient = await restartQueryClient(queryClient);
+
+  expect(restoredClient.getQueryData(detailKey)).toEqual(booking);
+  expect(restoredClient.getQueryData(listKey).pages[0].items).toEqual([booking]);
+});
+
+it("keeps the server's time across a restart, until a reply corrects it", async () => {
+  const { cacheStorage } = createFakeDeviceServices();
+  const queryClient = createQueryClient();
+  const previousLaunch = reloadModules();
+  previousLaunch.synchronizeServerTime('2040-06-01T12:00:00Z');
+  await persistQueryClientSave({
+    queryClient,
+    ...previousLaunch.createPersistOptions(cacheStorage),
+  });
+
+  const launch = reloadModules();
+  await persistQueryClientRestore({ queryClient, ...launch.createPersistOptions(cacheStorage) });
+  expect(launch.getServerTime()).toEqual(new Date('2040-06-01T12:00:00Z'));
+
+  launch.synchronizeServerTime(new Date().toISOString());
+  expect(launch.getServerTime()).toEqual(new Date());
 });
 
 it('stores only the newest searches and the first inbox page', async () => {

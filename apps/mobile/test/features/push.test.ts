@@ -52,6 +52,21 @@ describe('push permission', () => {
     expect(device.push.requestPermission).not.toHaveBeenCalled();
   });
 
+  it('is explained only after an open sheet has closed, since iOS presents one modal', async () => {
+    const device = createSignedInDevice({});
+    await renderApp(api, device);
+    await pressButton(/^City/);
+    await screen.findByRole('heading', { name: 'City' });
+
+    api.setReplies('GET /notifications', { body: createTestInboxPage(1) });
+    act(() => device.push.receivePush());
+    await screen.findByLabelText('Notifications, 1 unread');
+    expect(screen.queryByText(EXPLANATION_TITLE)).toBeNull();
+    await pressButton('Close');
+
+    expect(await screen.findByText(EXPLANATION_TITLE)).toBeOnTheScreen();
+  });
+
   it('falls back to the inbox, with a link to the settings, when it is denied', async () => {
     const device = createSignedInDevice({ promptResult: 'denied' }, 1);
     await renderApp(api, device);
@@ -153,4 +168,16 @@ describe('push message', () => {
     expect(screen.queryByRole('heading', { name: 'Balance history' })).toBeNull();
     expect(api.listRequests('POST /notifications/')).toHaveLength(1);
   });
+});
+
+it('omits an inbox item whose kind is newer than the app', async () => {
+  const device = createSignedInDevice({ permissionStatus: 'granted' });
+  const inboxPage = createTestInboxPage(2);
+  inboxPage.items[0].kind = 'unknown_kind';
+  api.setReplies('GET /notifications', { body: inboxPage });
+  await renderApp(api, device);
+
+  await pressButton('Notifications, 2 unread');
+
+  expect(await screen.findByText('Booking confirmed')).toBeOnTheScreen();
 });

@@ -11,7 +11,7 @@ import {
   pageQuerySchema,
 } from './primitives';
 
-const notificationKindSchema = z.enum([
+export const notificationKindSchema = z.enum([
   'confirmation',
   'reminder',
   'group_paid',

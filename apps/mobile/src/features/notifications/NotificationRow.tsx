@@ -53,7 +53,7 @@ function useAgeText(createdAt: string): string {
   const { t } = useTranslation();
   const language = useLanguage();
   const ageMs = useServerTime(MINUTE_MS).getTime() - Date.parse(createdAt);
-  // After an offline launch only the device's clock is known, and it can be behind createdAt.
+  // ageMs is negative if the device's clock was set back since the server's last reply.
   if (ageMs >= DAY_MS || ageMs < -HOUR_MS) return formatAccountDate(createdAt, language);
   if (ageMs < MINUTE_MS) return t('inbox.age.now');
   if (ageMs < HOUR_MS) return t('inbox.age.minutes', { minutes: Math.floor(ageMs / MINUTE_MS) });
