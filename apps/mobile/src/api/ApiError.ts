@@ -24,3 +24,9 @@ export function isClientError(error: unknown): boolean {
   const code = getErrorCode(error);
   return code !== 'offline' && code !== 'unreachable' && HTTP_STATUS_BY_ERROR_CODE[code] < 500;
 }
+
+/** True if the id or token in the request's path is unknown, or malformed as in a truncated link. */
+export function isNotFoundError(error: unknown): boolean {
+  const code = getErrorCode(error);
+  return code === 'not_found' || code === 'invalid_input';
+}

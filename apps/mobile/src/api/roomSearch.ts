@@ -7,9 +7,10 @@ import {
 import { getLocalDate } from '@escape-room/i18n';
 import { useQueryClient, type InfiniteData, type QueryClient } from '@tanstack/react-query';
 import { isClientError } from './ApiError';
+import { filterPageItems, listPageItems } from './pageItems';
 import { getQueryKey } from './queryKeys';
 import { TRANSIENT_QUERY_OPTIONS } from './queryPersistence';
-import { omitRooms, useSavedRoomPredicate } from './savedRooms';
+import { useSavedRoomPredicate } from './savedRooms';
 import { usePagedApiQuery, type PagedQueryResult } from './useApiQuery';
 
 export type RoomFilters = Omit<RoomSearchQuery, 'cursor' | 'limit'>;
@@ -53,8 +54,7 @@ function listCachedRooms(queryClient: QueryClient): RoomSearchResult[] {
     .getQueryCache()
     .findAll({ queryKey: getQueryKey(catalogEndpoints.searchRooms) })
     .sort((left, right) => left.state.dataUpdatedAt - right.state.dataUpdatedAt)
-    .flatMap(({ state }) => (state.data as InfiniteData<RoomPage> | undefined)?.pages ?? [])
-    .flatMap((page) => page.items);
+    .flatMap(({ state }) => listPageItems(state.data as InfiniteData<RoomPage> | undefined));
   return [...new Map(rooms.map((room) => [room.id, room])).values()];
 }
 
@@ -75,12 +75,14 @@ export function useRoomSearchQuery(filters: RoomFilters): PagedQueryResult<RoomP
     { query: filters },
     {
       // Hides a room whose played mark is newer than the response.
-      select: filters.excludePlayed ? (data) => omitRooms(data, isPlayed) : undefined,
+      select: filters.excludePlayed
+        ? (data) => filterPageItems(data, ({ id }) => !isPlayed(id))
+        : undefined,
       ...(filters.searchText !== undefined && {
         ...TRANSIENT_QUERY_OPTIONS,
         // While the player types, the cards that still match stay instead of skeletons.
         placeholderData: (previousData) =>
-          createSinglePage(previousData?.pages.flatMap(({ items }) => items).filter(isMatch) ?? []),
+          createSinglePage(listPageItems(previousData).filter(isMatch)),
       }),
     },
   );

@@ -41,7 +41,7 @@ interface SavedRoomChange {
   isSaved: boolean;
 }
 
-export function applyConfirmedChange(
+function applyConfirmedChange(
   queryClient: QueryClient,
   list: SavedList,
   { roomId, isSaved }: SavedRoomChange,

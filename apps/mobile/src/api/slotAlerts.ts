@@ -8,6 +8,7 @@ import {
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { useApiClient } from './apiContext';
 import type { ApiError } from './ApiError';
+import { listPageItems } from './pageItems';
 import { invalidateEndpoints } from './queryKeys';
 import { usePagedApiQuery, type PagedQueryResult } from './useApiQuery';
 
@@ -23,7 +24,7 @@ export function useSlotAlertsQuery(): PagedQueryResult<Page<SlotAlert>> {
 }
 
 export function useSlotAlerts(): SlotAlert[] {
-  return useSlotAlertsQuery().data?.pages[0]?.items ?? [];
+  return listPageItems(useSlotAlertsQuery().data);
 }
 
 /** Stays pending until useSlotAlertsQuery has the change. */

@@ -1,10 +1,8 @@
 import { useSavedRoomMutation, type SavedList } from '../api/savedRooms';
-import { useErrorTranslator } from '../i18n/useErrorTranslator';
-import { useToast } from '../ui/Toast';
+import { useErrorToast } from '../ui/useErrorToast';
 
 /** The change is shown at once. If the request fails, it is reverted and a toast says why. */
 export function useSavedRoomUpdater(list: SavedList): ReturnType<typeof useSavedRoomMutation> {
-  const showToast = useToast();
-  const translateError = useErrorTranslator();
-  return useSavedRoomMutation(list, (error) => showToast(translateError(error)));
+  const showErrorToast = useErrorToast();
+  return useSavedRoomMutation(list, showErrorToast);
 }

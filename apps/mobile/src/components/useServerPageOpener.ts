@@ -1,7 +1,6 @@
 import { useApiUrl } from '../api/apiContext';
 import { useDeviceServices } from '../device/useDeviceServices';
-import { useErrorTranslator } from '../i18n/useErrorTranslator';
-import { useToast } from '../ui/Toast';
+import { useErrorToast } from '../ui/useErrorToast';
 
 export type ServerPage = 'terms' | 'privacy' | 'withdrawal' | 'contact';
 
@@ -9,9 +8,8 @@ export type ServerPage = 'terms' | 'privacy' | 'withdrawal' | 'contact';
 export function useServerPageOpener(): (page: ServerPage) => void {
   const apiUrl = useApiUrl();
   const { linkOpener } = useDeviceServices();
-  const showToast = useToast();
-  const translateError = useErrorTranslator();
+  const showErrorToast = useErrorToast();
   return (page) => {
-    linkOpener.openUrl(`${apiUrl}/${page}`).catch((error) => showToast(translateError(error)));
+    linkOpener.openUrl(`${apiUrl}/${page}`).catch(showErrorToast);
   };
 }

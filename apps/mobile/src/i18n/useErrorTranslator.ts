@@ -2,7 +2,6 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorCode } from '../api/ApiError';
 
-/** Usage: `const translateError = useErrorTranslator()`. */
 export function useErrorTranslator(): (error: unknown) => string {
   const { t } = useTranslation();
   return useCallback((error) => t(`errors.codes.${getErrorCode(error)}`), [t]);

@@ -3,6 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo, type ComponentType, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { listPageItems } from '../api/pageItems';
 import { ErrorState } from './ErrorState';
 import { LoadingState } from './LoadingState';
 import { Skeleton, SkeletonGroup } from './Skeleton';
@@ -42,7 +43,7 @@ export function PagedList<Item extends { id: string }>({
 }: PagedListProps<Item>): ReactElement {
   const { data, error, isFetching, hasNextPage, isFetchNextPageError, refetch, fetchNextPage } =
     query;
-  const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
+  const items = useMemo(() => listPageItems(data), [data]);
   const refreshControl = useRefreshControl(onRefresh ?? refetch);
 
   async function loadNextPage(): Promise<void> {

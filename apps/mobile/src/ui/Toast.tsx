@@ -13,7 +13,6 @@ const TOAST_BOTTOM_OFFSET = 84;
 
 const [ToastContext, useToast] = createRequiredContext<(message: string) => void>('ToastContext');
 
-/** Usage: `const showToast = useToast()`. */
 export { useToast };
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {

@@ -87,7 +87,7 @@ export const stateStyles = StyleSheet.create({
   disabled: { opacity: 0.4 },
 });
 
-/** Fixes the colour scheme of a subtree: `light` on a paper ticket, `dark` on a camera preview. */
+/** Fixes the color scheme of a subtree: `light` on a paper ticket, `dark` on a camera preview. */
 export const FixedColorScheme = createContext<ColorScheme | null>(null);
 
 export function useTheme(): Theme {
@@ -95,7 +95,7 @@ export function useTheme(): Theme {
   return themes[useContext(FixedColorScheme) ?? deviceColorScheme];
 }
 
-/** Builds one style sheet per colour scheme, and returns the hook that selects the current one. */
+/** Builds one style sheet per color scheme, and returns the hook that selects the current one. */
 export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   createStyles: (colors: Colors) => Styles,
 ): () => Styles {

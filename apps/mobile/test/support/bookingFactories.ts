@@ -41,6 +41,7 @@ export function createTestBooking(overrides = {}) {
     latestPaymentId: null,
     payers: [],
     finishPhotoUpdatedAt: null,
+    gameResult: null,
     review: null,
     room: {
       id: randomUUID(),

@@ -1,4 +1,4 @@
-import { v4 as createUuid } from 'uuid';
+import { v4 as generateUuid } from 'uuid';
 import { JPEG_QUALITY, UPLOAD_TIMEOUT_MS } from '../adapterSettings';
 import type { PhotoStore } from '../DeviceServices';
 import { createBlobStore } from './createBlobStore';
@@ -13,7 +13,7 @@ export const photoStore: PhotoStore = {
     if (!file) return null;
     const { canvas } = await drawScaledImage(file, maxSidePx);
     const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
-    const photoKey = createUuid();
+    const photoKey = generateUuid();
     await blobStore.writeBlob(photoKey, jpeg);
     return photoKey;
   },

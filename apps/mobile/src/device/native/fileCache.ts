@@ -1,5 +1,5 @@
 import BlobUtil from 'react-native-blob-util';
-import { v4 as createUuid } from 'uuid';
+import { v4 as generateUuid } from 'uuid';
 import { DOWNLOAD_TIMEOUT_MS } from '../adapterSettings';
 import type { CachedFile, FileCache } from '../DeviceServices';
 import { deletePath, ensureDirectory, waitForTransfer } from './fileSystem';
@@ -32,7 +32,7 @@ export const fileCache: FileCache = {
     (await fs.exists(getFilePath(fileName))) ? createCachedFile(fileName) : null,
 
   async downloadFile(url, fileName) {
-    const temporaryPath = `${fs.dirs.CacheDir}/${createUuid()}.download`;
+    const temporaryPath = `${fs.dirs.CacheDir}/${generateUuid()}.download`;
     try {
       const transfer = BlobUtil.config({ path: temporaryPath }).fetch('GET', url);
       const status = await waitForTransfer(transfer, DOWNLOAD_TIMEOUT_MS);

@@ -1,7 +1,7 @@
 import BlobUtil from 'react-native-blob-util';
 import { Image } from 'react-native-compressor';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
-import { v4 as createUuid } from 'uuid';
+import { v4 as generateUuid } from 'uuid';
 import { JPEG_QUALITY, UPLOAD_TIMEOUT_MS } from '../adapterSettings';
 import type { PhotoSource, PhotoStore } from '../DeviceServices';
 import { cameraPermission } from './cameraPermission';
@@ -39,7 +39,7 @@ export const photoStore: PhotoStore = {
         // With 'uri', the library returns the original, in any format, if that file is smaller.
         returnableOutputType: 'base64',
       });
-      const photoKey = createUuid();
+      const photoKey = generateUuid();
       await ensureDirectory(PHOTO_DIRECTORY);
       await BlobUtil.fs.writeFile(getPhotoPath(photoKey), jpegBase64, 'base64');
       return photoKey;

@@ -3,6 +3,7 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBookingListQuery, useCreateBooking } from '../../api/bookings';
+import { listPageItems } from '../../api/pageItems';
 import { useCheckoutPreparation } from '../../api/payments';
 import { useRoomQuery, useSlotsQuery } from '../../api/rooms';
 import { getServerTime } from '../../api/serverTime';
@@ -28,12 +29,10 @@ export function CheckoutScreen({ route, navigation }: MainScreenProps<'Checkout'
   const creation = useCreateBooking();
 
   const isSubmitting = creation.isPending || creation.isSuccess;
-  const ownBooking = upcomingQuery.data?.pages
-    .flatMap(({ items }) => items)
-    .find(
-      (booking) =>
-        booking.slotId === slotId && getBookingStatus(booking, getServerTime()) !== 'expired',
-    );
+  const ownBooking = listPageItems(upcomingQuery.data).find(
+    (booking) =>
+      booking.slotId === slotId && getBookingStatus(booking, getServerTime()) !== 'expired',
+  );
 
   function resumeBooking({ id, groupId, status }: Booking): void {
     showToast(t(status === 'pending_payment' ? 'checkout.alreadyHeld' : 'checkout.alreadyBooked'));

@@ -52,7 +52,7 @@ function RoomSearch({ initialFilters, onFiltersChange }: RoomSearchProps): React
     updateFilters({ city, lat: coordinates?.lat, lng: coordinates?.lng });
   }
 
-  function getEmptyStateAdvice(): { message: string; action: ButtonAction } {
+  function getEmptyStateProps(): { message: string; action: ButtonAction } {
     const { searchText, city } = filters;
     if (searchText && city) {
       return {
@@ -97,7 +97,7 @@ function RoomSearch({ initialFilters, onFiltersChange }: RoomSearchProps): React
         )}
         skeleton={<RoomSkeleton />}
         emptyState={
-          <EmptyState icon={SearchX} title={t('explore.emptyTitle')} {...getEmptyStateAdvice()} />
+          <EmptyState icon={SearchX} title={t('explore.emptyTitle')} {...getEmptyStateProps()} />
         }
       />
       {isCitySheetVisible && (

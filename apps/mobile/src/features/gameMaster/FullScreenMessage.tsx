@@ -23,7 +23,7 @@ interface FullScreenMessageProps {
   children?: ReactNode;
 }
 
-/** Render it in the dark colour scheme, in which every color is light enough for onAccent text. */
+/** Render it in the dark color scheme, in which every color is light enough for onAccent text. */
 export function FullScreenMessage({
   color,
   icon: Glyph,

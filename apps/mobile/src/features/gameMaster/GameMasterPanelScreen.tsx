@@ -4,6 +4,7 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useState, useSyncExternalStore, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTodayBookingsQuery } from '../../api/gameMaster';
+import { listPageItems } from '../../api/pageItems';
 import { useProfile } from '../../api/profile';
 import { useServerTime } from '../../api/serverTime';
 import { OfflineBanner } from '../../components/OfflineBanner';
@@ -34,7 +35,7 @@ export function GameMasterPanelScreen({
   const uploads = useSyncExternalStore(subscribe, getUploads);
   const [selectedBooking, setSelectedBooking] = useState<GameMasterBooking | null>(null);
   const [resultBooking, setResultBooking] = useState<GameMasterBooking | null>(null);
-  const bookings = query.data?.pages.flatMap(({ items }) => items) ?? [];
+  const bookings = listPageItems(query.data);
 
   return (
     <Screen

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { getServerTime } from '../../api/serverTime';
 import { useLanguage } from '../../i18n/useLanguage';
 
-/** Usage: `const translateResult = useResultTranslator()`. */
 export function useResultTranslator(): (result: CheckInResult) => {
   title: string;
   message: string;

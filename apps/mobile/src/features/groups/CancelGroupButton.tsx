@@ -2,21 +2,19 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBookingQuery } from '../../api/bookings';
 import { CancellationDialog } from '../../components/booking/CancellationDialog';
-import { useErrorTranslator } from '../../i18n/useErrorTranslator';
 import { Button } from '../../ui/Button';
-import { useToast } from '../../ui/Toast';
+import { useErrorToast } from '../../ui/useErrorToast';
 
 export function CancelGroupButton({ bookingId }: { bookingId: string }): ReactElement {
   const { t } = useTranslation();
-  const showToast = useToast();
-  const translateError = useErrorTranslator();
+  const showErrorToast = useErrorToast();
   const { data: booking, refetch } = useBookingQuery(bookingId);
   const [isDialogVisible, setIsDialogVisible] = useState(false);
 
   async function handlePress(): Promise<void> {
     // The dialog must list a share that was paid since the last poll.
     const { error } = await refetch();
-    if (error) showToast(translateError(error));
+    if (error) showErrorToast(error);
     else setIsDialogVisible(true);
   }
 

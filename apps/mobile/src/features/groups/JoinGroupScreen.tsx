@@ -1,6 +1,7 @@
 import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isNotFoundError } from '../../api/ApiError';
 import { useGroupQuery, useInviteQuery, useMembershipQuery } from '../../api/groups';
 import { useServerTime } from '../../api/serverTime';
 import { BookingTerms } from '../../components/booking/BookingTerms';
@@ -43,8 +44,7 @@ function JoinGroup({ token }: { token: string }): ReactElement {
     onPress: () => navigation.popTo('Tabs', { screen: 'Explore' }),
   };
 
-  const errorCode = inviteQuery.error?.code;
-  if (errorCode === 'not_found' || errorCode === 'invalid_input') {
+  if (isNotFoundError(inviteQuery.error)) {
     return (
       <Screen title={t('groups.joinTitle')}>
         <EmptyState

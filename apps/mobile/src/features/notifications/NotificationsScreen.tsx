@@ -11,7 +11,6 @@ import {
 import { useSlotAlerts } from '../../api/slotAlerts';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { PushPermissionBanner } from '../../components/PushPermissionBanner';
-import { useErrorTranslator } from '../../i18n/useErrorTranslator';
 import type { TabScreenProps } from '../../navigation/routes';
 import { Divider } from '../../ui/Divider';
 import { EmptyState } from '../../ui/EmptyState';
@@ -19,14 +18,13 @@ import { IconButton } from '../../ui/IconButton';
 import { ListRow } from '../../ui/ListRow';
 import { PagedList } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';
-import { useToast } from '../../ui/Toast';
+import { useErrorToast } from '../../ui/useErrorToast';
 import { NotificationRow } from './NotificationRow';
 import { useNotificationOpener } from './useNotificationOpener';
 
 export function NotificationsScreen({ navigation }: TabScreenProps<'Notifications'>): ReactElement {
   const { t } = useTranslation();
-  const showToast = useToast();
-  const translateError = useErrorTranslator();
+  const showErrorToast = useErrorToast();
   const query = useNotificationsQuery();
   const unreadCount = useUnreadCount();
   const alertCount = useSlotAlerts().length;
@@ -38,9 +36,7 @@ export function NotificationsScreen({ navigation }: TabScreenProps<'Notification
       icon={CheckCheck}
       accessibilityLabel={t('inbox.markAllRead')}
       isDisabled={markAllRead.isPending}
-      onPress={() =>
-        markAllRead.mutate(undefined, { onError: (error) => showToast(translateError(error)) })
-      }
+      onPress={() => markAllRead.mutate(undefined, { onError: showErrorToast })}
     />
   );
 

@@ -3,27 +3,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSlotAlertMutation, useSlotAlerts, useSlotAlertsQuery } from '../../api/slotAlerts';
 import { OfflineBanner } from '../../components/OfflineBanner';
-import { useErrorTranslator } from '../../i18n/useErrorTranslator';
 import type { MainScreenProps } from '../../navigation/routes';
 import { Divider } from '../../ui/Divider';
 import { EmptyState } from '../../ui/EmptyState';
 import { PagedList } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
-import { useToast } from '../../ui/Toast';
+import { useErrorToast } from '../../ui/useErrorToast';
 import { SlotAlertRow } from './SlotAlertRow';
 
 export function SlotAlertsScreen({ navigation }: MainScreenProps<'SlotAlerts'>): ReactElement {
   const { t } = useTranslation();
-  const showToast = useToast();
-  const translateError = useErrorTranslator();
+  const showErrorToast = useErrorToast();
   const query = useSlotAlertsQuery();
   const hasAlerts = useSlotAlerts().length > 0;
-  const {
-    mutate: updateAlert,
-    isPending,
-    variables,
-  } = useSlotAlertMutation((error) => showToast(translateError(error)));
+  const { mutate: updateAlert, isPending, variables } = useSlotAlertMutation(showErrorToast);
 
   return (
     <Screen

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBookingListQuery, useBookingQuery } from '../../api/bookings';
+import { listPageItems } from '../../api/pageItems';
 import { useHiddenAuthorsQuery, useReviewsQuery } from '../../api/reviews';
 import { useRoomQuery } from '../../api/rooms';
 import { useSavedRoomPredicate } from '../../api/savedRooms';
@@ -46,7 +47,7 @@ export function RoomDetailScreen({
   const availability = useSlotAvailability(roomId, room?.venue.timeZone, date);
   const reviewsQuery = useReviewsQuery(roomId);
   const hiddenAuthors = useHiddenAuthorsQuery().data?.items ?? [];
-  const bookingPages = useBookingListQuery('upcoming').data?.pages ?? [];
+  const bookings = listPageItems(useBookingListQuery('upcoming').data);
   const publishedReview = useBookingQuery(reviewedBookingId).data?.review;
   const isFavourite = useSavedRoomPredicate('favourites');
   const isPlayed = useSavedRoomPredicate('played');
@@ -67,7 +68,6 @@ export function RoomDetailScreen({
   }
 
   const { timeZone } = room.venue;
-  const bookings = bookingPages.flatMap(({ items }) => items);
   const heldSlotIds = bookings
     .filter(({ status }) => status === 'pending_payment')
     .map(({ slotId }) => slotId);

@@ -1,7 +1,7 @@
 import DoorClosed from 'lucide-react-native/icons/door-closed';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ApiError } from '../../api/ApiError';
+import { isNotFoundError, type ApiError } from '../../api/ApiError';
 import { RoomSkeleton } from '../../components/RoomSkeleton';
 import type { ButtonAction } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -24,8 +24,7 @@ export function RoomPlaceholder({
   const { t } = useTranslation();
 
   function renderContent(): ReactElement {
-    // A malformed roomId in a link gives invalid_input.
-    if (error?.code === 'not_found' || error?.code === 'invalid_input') {
+    if (isNotFoundError(error)) {
       return (
         <EmptyState
           icon={DoorClosed}

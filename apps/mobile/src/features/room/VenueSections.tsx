@@ -4,21 +4,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDeviceServices } from '../../device/useDeviceServices';
-import { useErrorTranslator } from '../../i18n/useErrorTranslator';
 import { Button } from '../../ui/Button';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
-import { useToast } from '../../ui/Toast';
+import { useErrorToast } from '../../ui/useErrorToast';
 
 export function VenueSections({ venue }: { venue: Venue }): ReactElement {
   const { t } = useTranslation();
   const { linkOpener } = useDeviceServices();
-  const showToast = useToast();
-  const translateError = useErrorTranslator();
+  const showErrorToast = useErrorToast();
 
   function openMap(): void {
-    linkOpener.openMap(venue, venue.name).catch((error) => showToast(translateError(error)));
+    linkOpener.openMap(venue, venue.name).catch(showErrorToast);
   }
 
   return (

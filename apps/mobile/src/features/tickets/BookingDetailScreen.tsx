@@ -1,4 +1,4 @@
-import { isBookingPaid, type Booking } from '@escape-room/contract';
+import { isBookingPaid } from '@escape-room/contract';
 import { formatMoney } from '@escape-room/i18n';
 import Star from 'lucide-react-native/icons/star';
 import Wallet from 'lucide-react-native/icons/wallet';
@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useBookingQuery } from '../../api/bookings';
 import { useServerTime } from '../../api/serverTime';
 import { getBookingStatus } from '../../components/booking/currentStatus';
+import { findReviewRestriction } from '../../components/booking/findReviewRestriction';
 import { GamePlaceholder } from '../../components/booking/GamePlaceholder';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { useLanguage } from '../../i18n/useLanguage';
@@ -22,12 +23,6 @@ import { GameSection } from './GameSection';
 import { PaymentSection } from './PaymentSection';
 import { PdfActions } from './PdfActions';
 import { Ticket } from './Ticket';
-
-function canReviewBooking(booking: Booking, userId: string, currentTime: Date): boolean {
-  const isEditable =
-    booking.review === null || currentTime <= new Date(booking.review.editableUntil);
-  return booking.status === 'completed' && booking.userId === userId && isEditable;
-}
 
 export function BookingDetailScreen({
   route,
@@ -72,7 +67,7 @@ export function BookingDetailScreen({
         />
       );
     }
-    if (!canReviewBooking(booking, userId, currentTime)) return null;
+    if (findReviewRestriction(booking, userId, currentTime)) return null;
     return (
       <Button
         icon={Star}

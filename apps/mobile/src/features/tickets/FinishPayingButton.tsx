@@ -6,10 +6,9 @@ import { useApiClient } from '../../api/apiContext';
 import { useRetryPayment } from '../../api/bookings';
 import { useCheckoutPreparation } from '../../api/payments';
 import { PayButton } from '../../components/booking/PayButton';
-import { useErrorTranslator } from '../../i18n/useErrorTranslator';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useMainNavigation } from '../../navigation/routes';
-import { useToast } from '../../ui/Toast';
+import { useErrorToast } from '../../ui/useErrorToast';
 
 /** For an unpaid booking that has no group. */
 export function FinishPayingButton({ booking }: { booking: Booking }): ReactElement {
@@ -17,8 +16,7 @@ export function FinishPayingButton({ booking }: { booking: Booking }): ReactElem
   const language = useLanguage();
   const navigation = useMainNavigation();
   const apiClient = useApiClient();
-  const showToast = useToast();
-  const translateError = useErrorTranslator();
+  const showErrorToast = useErrorToast();
   const prepareCheckout = useCheckoutPreparation();
   const retry = useRetryPayment();
   const chargeCents = booking.totalCents - booking.balanceUsedCents;
@@ -41,7 +39,7 @@ export function FinishPayingButton({ booking }: { booking: Booking }): ReactElem
       prepareCheckout(payment, chargeCents);
       navigation.navigate('PaymentStatus', { paymentId: payment.id });
     } catch (error) {
-      showToast(translateError(error));
+      showErrorToast(error);
     }
   }
 

@@ -7,12 +7,11 @@ import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeviceServices } from '../../device/useDeviceServices';
-import { useErrorTranslator } from '../../i18n/useErrorTranslator';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useMainNavigation } from '../../navigation/routes';
 import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
-import { useToast } from '../../ui/Toast';
+import { useErrorToast } from '../../ui/useErrorToast';
 import { ScheduleActions } from './ScheduleActions';
 
 export function GameSection({ booking }: { booking: Booking }): ReactElement {
@@ -21,13 +20,8 @@ export function GameSection({ booking }: { booking: Booking }): ReactElement {
   const language = useLanguage();
   const navigation = useMainNavigation();
   const { linkOpener } = useDeviceServices();
-  const showToast = useToast();
-  const translateError = useErrorTranslator();
+  const showErrorToast = useErrorToast();
   const { phone, timeZone } = venue;
-
-  function reportError(error: unknown): void {
-    showToast(translateError(error));
-  }
 
   return (
     <Section title={t('tickets.gameSection')}>
@@ -45,7 +39,7 @@ export function GameSection({ booking }: { booking: Booking }): ReactElement {
         icon={MapPin}
         label={t('tickets.openInMaps')}
         description={`${venue.name} · ${venue.address}`}
-        onPress={() => void linkOpener.openMap(venue, venue.name).catch(reportError)}
+        onPress={() => void linkOpener.openMap(venue, venue.name).catch(showErrorToast)}
       />
       {phone !== null && (
         <ListRow
@@ -54,7 +48,7 @@ export function GameSection({ booking }: { booking: Booking }): ReactElement {
           label={t('tickets.callVenue')}
           description={phone}
           onPress={() =>
-            void linkOpener.openUrl(`tel:${phone.replace(/[^+\d]/g, '')}`).catch(reportError)
+            void linkOpener.openUrl(`tel:${phone.replace(/[^+\d]/g, '')}`).catch(showErrorToast)
           }
         />
       )}

@@ -7,12 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { useServerTime } from '../../api/serverTime';
 import { useApiMutation } from '../../api/useApiMutation';
 import { useDeviceServices } from '../../device/useDeviceServices';
-import { useErrorTranslator } from '../../i18n/useErrorTranslator';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useMainNavigation } from '../../navigation/routes';
 import { useUserId } from '../../session/sessionContext';
 import { ListRow } from '../../ui/ListRow';
-import { useToast } from '../../ui/Toast';
+import { useErrorToast } from '../../ui/useErrorToast';
 
 /** Renders nothing unless the booking is confirmed and its game has not ended. */
 export function ScheduleActions({ booking }: { booking: Booking }): ReactElement | null {
@@ -22,13 +21,12 @@ export function ScheduleActions({ booking }: { booking: Booking }): ReactElement
   const navigation = useMainNavigation();
   const currentTime = useServerTime();
   const { linkOpener } = useDeviceServices();
-  const showToast = useToast();
-  const translateError = useErrorTranslator();
+  const showErrorToast = useErrorToast();
   const isBooker = booking.userId === useUserId();
   // The browser passes the file to the calendar; the iOS share sheet does not list Calendar.
   const calendarRequest = useApiMutation(bookingEndpoints.getCalendarUrl, {
     onSuccess: ({ url }) => linkOpener.openUrl(url),
-    onError: (error) => showToast(translateError(error)),
+    onError: showErrorToast,
   });
 
   function openCalendarFile(): void {

@@ -2,6 +2,7 @@ import { isBookingPaid } from '@escape-room/contract';
 import { useIsMutating, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { listCachedBookings, useBookingListQuery } from '../../api/bookings';
+import { listPageItems } from '../../api/pageItems';
 import { useDeviceServices } from '../../device/useDeviceServices';
 import { useLanguage } from '../../i18n/useLanguage';
 import { deleteObsoleteFiles, describePdf } from './bookingFiles';
@@ -28,7 +29,7 @@ export function useOfflineTickets(): void {
 
   useEffect(() => {
     if (!data || isMutating) return undefined;
-    const bookings = data.pages.flatMap(({ items }) => items);
+    const bookings = listPageItems(data);
     let isCancelled = false;
 
     // A failed step is repeated after the next refetch, which changes dataUpdatedAt.
