@@ -1,6 +1,16 @@
+import { readFile } from 'node:fs/promises';
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { TEST_PASSWORD } from '../../apps/server/test/support/factories';
+
+/** Screens lower in the stack stay in the document, hidden. */
+export function getVisibleText(page, text) {
+  return page.getByText(text).filter({ visible: true });
+}
+
+export function getButton(scope, name) {
+  return scope.getByRole('button', { name, exact: true });
+}
 
 /** Fills and submits the sign-in form, in either language. */
 export async function submitSignInForm(page, email, password = TEST_PASSWORD) {
@@ -15,6 +25,19 @@ export async function signIn(page, user, path = undefined) {
   await submitSignInForm(page, user.email);
   await expect(page.getByRole('tab', { name: /Profile|Perfil/ })).toBeVisible();
   if (path) await page.goto(path);
+}
+
+export async function signOut(page) {
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+}
+
+export async function downloadFile(page, control) {
+  const downloadEvent = page.waitForEvent('download');
+  await control.click();
+  return readFile(await (await downloadEvent).path());
 }
 
 /** Makes the API unreachable for page, and returns the function that restores it. */

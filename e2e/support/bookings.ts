@@ -1,19 +1,11 @@
 import { getLocalDate } from '@escape-room/i18n';
 import { expect } from '@playwright/test';
 import { readQrCode } from '../../apps/server/test/support/pdf';
+import { getButton } from './app';
 
 export function getCheckoutPath({ id, room, startsAt }, playerCount = 4) {
   const date = getLocalDate(startsAt, room.venue.timeZone);
   return `/checkout/${room.id}/${id}?date=${date}&players=${playerCount}`;
-}
-
-/** Screens lower in the stack stay in the document, hidden. */
-export function getVisibleText(page, text) {
-  return page.getByText(text).filter({ visible: true });
-}
-
-export function getButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true });
 }
 
 export function getProviderCheckout(page) {

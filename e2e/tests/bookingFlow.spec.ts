@@ -7,19 +7,17 @@ import {
   createTestVenue,
 } from '../../apps/server/test/support/factories';
 import { parsePdf } from '../../apps/server/test/support/pdf';
-import { expectNoSeriousAxeViolations, signIn } from '../support/app';
+import { expectNoSeriousAxeViolations, getButton, getVisibleText, signIn } from '../support/app';
 import {
   completeProviderCheckout,
   expectQrPayload,
-  getButton,
   getQrCode,
-  getVisibleText,
   listBookings,
   openPdf,
 } from '../support/bookings';
 import { expect, test } from '../support/fixtures';
 
-test('books 4 players at 2,000 in two taps and delivers the ticket, PDF, inbox item and mail', async ({
+test('acceptance 4: books 4 players at 2,000 in two taps and delivers the ticket, PDF, inbox item and mail', async ({
   page,
   server,
 }) => {

@@ -5,14 +5,12 @@ import {
   getBalanceCents,
 } from '../../apps/server/test/support/bookings';
 import { createTestSlot, createTestUser } from '../../apps/server/test/support/factories';
-import { expectNoSeriousAxeViolations, signIn } from '../support/app';
+import { expectNoSeriousAxeViolations, getButton, getVisibleText, signIn } from '../support/app';
 import {
   completeProviderCheckout,
-  getButton,
   getCheckoutPath,
   getProviderCheckout,
   getQrCode,
-  getVisibleText,
   listBookings,
 } from '../support/bookings';
 import { expect, test } from '../support/fixtures';
@@ -26,7 +24,7 @@ async function openCheckout(page, server, { user = undefined, slot = undefined }
   return { user, slot };
 }
 
-test('charges 5,000 of a total of 8,000 and empties a balance of 3,000', async ({
+test('acceptance 5: charges 5,000 of a total of 8,000 and empties a balance of 3,000', async ({
   page,
   server,
 }) => {

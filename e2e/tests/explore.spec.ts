@@ -20,7 +20,10 @@ async function openExplore(page, server, venue, userOverrides = {}) {
   await selectCity(page, venue.city);
 }
 
-test('shows 2 of 3 cards for 4 players when one room is for 6 to 10', async ({ page, server }) => {
+test('acceptance 2: shows 2 of 3 cards for 4 players when one room is for 6 to 10', async ({
+  page,
+  server,
+}) => {
   const venue = await createIsolatedVenue(server);
   await createTestRoom(server, { venue, name: 'El Sótano' });
   await createTestRoom(server, { venue, name: 'El Faro' });

@@ -6,10 +6,8 @@ import {
   recordGameResult,
 } from '../../apps/server/test/support/checkIns';
 import { createTestRoom, createTestUser } from '../../apps/server/test/support/factories';
-import { blockApi, expectNoSeriousAxeViolations, signIn } from '../support/app';
+import { blockApi, expectNoSeriousAxeViolations, getButton, signIn } from '../support/app';
 import { expect, test } from '../support/fixtures';
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 /** Headless Chromium has no Web Share API. Returns the list that collects each share. */
 async function recordShares(page) {

@@ -16,13 +16,11 @@ import {
   createTestUser,
   TEST_PASSWORD,
 } from '../../apps/server/test/support/factories';
-import { expectNoSeriousAxeViolations, signIn } from '../support/app';
+import { expectNoSeriousAxeViolations, getButton, getVisibleText, signIn } from '../support/app';
 import {
   completeProviderCheckout,
-  getButton,
   getCheckoutPath,
   getQrCode,
-  getVisibleText,
   listBookings,
 } from '../support/bookings';
 import { expect, test as baseTest } from '../support/fixtures';
@@ -50,7 +48,7 @@ async function createOpenGroup(server, shareCount) {
   return { ...result, joinPath: `/join/${result.group.inviteToken}` };
 }
 
-test('splits 10,000 into 3,334, 3,333 and 3,333, shows 2/3, and confirms on the last share', async ({
+test('acceptance 7: splits 10,000 into 3,334, 3,333 and 3,333, shows 2/3, and confirms on the last share', async ({
   page,
   server,
   openSeparatePage,
@@ -114,7 +112,7 @@ test('splits 10,000 into 3,334, 3,333 and 3,333, shows 2/3, and confirms on the 
   await expectIntegrity(server);
 });
 
-test('fails a group with one unpaid share at the deadline and credits each payer', async ({
+test('acceptance 8: fails a group with one unpaid share at the deadline and credits each payer', async ({
   page,
   server,
   openSeparatePage,

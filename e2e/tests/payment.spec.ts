@@ -7,10 +7,9 @@ import {
   getBalanceCents,
 } from '../../apps/server/test/support/bookings';
 import { createTestSlot, createTestUser } from '../../apps/server/test/support/factories';
-import { expectNoSeriousAxeViolations, signIn } from '../support/app';
+import { expectNoSeriousAxeViolations, getButton, signIn } from '../support/app';
 import {
   completeProviderCheckout,
-  getButton,
   getCheckoutPath,
   getProviderCheckout,
   getQrCode,
@@ -26,7 +25,7 @@ async function startPayment(page, server, user = undefined) {
   return user;
 }
 
-test('expires a booking that is unpaid for 10 minutes, and its slot can be booked again', async ({
+test('acceptance 6: expires a booking that is unpaid for 10 minutes, and its slot can be booked again', async ({
   page,
   server,
 }) => {

@@ -6,8 +6,8 @@ import {
   buildProductionBundles,
   startProductionServer,
 } from '../../apps/server/test/support/productionProcess';
-import { expectNoSeriousAxeViolations, submitSignInForm } from '../support/app';
-import { getButton, getCheckoutPath, getQrCode, listBookings } from '../support/bookings';
+import { expectNoSeriousAxeViolations, getButton, submitSignInForm } from '../support/app';
+import { getCheckoutPath, getQrCode, listBookings } from '../support/bookings';
 import { CHROMIUM_LAUNCH_OPTIONS } from '../support/chromium';
 
 const ASSET_DIRECTORY = new URL('../../apps/mobile/dist/browser/assets', import.meta.url);

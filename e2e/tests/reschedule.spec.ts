@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import {
   createConfirmedBooking,
   createPendingBooking,
@@ -13,14 +12,14 @@ import {
 import { parsePdf } from '../../apps/server/test/support/pdf';
 import {
   blockApi,
+  downloadFile,
   expectNoSeriousAxeViolations,
+  getButton,
   readDeviceStorage,
   signIn,
   waitUntilStored,
 } from '../support/app';
 import { expect, test } from '../support/fixtures';
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 /** A booking on Saturday 16 at 22:30, with open slots that day at 19:00 and today at 20:00. */
 async function createMovableBooking(server, options = {}) {
@@ -31,12 +30,6 @@ async function createMovableBooking(server, options = {}) {
     ),
   );
   return { ...(await createConfirmedBooking(server, { slot, ...options })), targetSlot, todaySlot };
-}
-
-async function downloadFile(page, control) {
-  const downloadEvent = page.waitForEvent('download');
-  await control.click();
-  return readFile(await (await downloadEvent).path());
 }
 
 test('moves a booking, replaces its cached PDF and updates its calendar event', async ({

@@ -8,7 +8,7 @@ import {
 import { blockApi, expectNoSeriousAxeViolations, signIn } from '../support/app';
 import { expect, test } from '../support/fixtures';
 
-test("shows the room's details and opens the map at the venue's coordinates", async ({
+test("acceptance 3: shows the room's details and opens the map at the venue's coordinates", async ({
   page,
   context,
   server,

@@ -4,17 +4,11 @@ import {
   blockApi,
   readDeviceStorage,
   signIn,
+  signOut,
   submitSignInForm,
   waitUntilStored,
 } from '../support/app';
 import { expect, test } from '../support/fixtures';
-
-async function signOut(page) {
-  await page.getByRole('tab', { name: 'Profile' }).click();
-  await page.getByRole('button', { name: 'Sign out' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
-  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
-}
 
 function listSessions(server, user) {
   return server.database

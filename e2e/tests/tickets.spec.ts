@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import { DAY_MS, HOUR_MS } from '@escape-room/contract';
 import { createConfirmedBooking, getBalanceCents } from '../../apps/server/test/support/bookings';
 import { createCheckedInGame, createTestJpeg } from '../../apps/server/test/support/checkIns';
@@ -6,24 +5,19 @@ import { createTestSlot, createTestUser } from '../../apps/server/test/support/f
 import { parsePdf } from '../../apps/server/test/support/pdf';
 import {
   blockApi,
+  downloadFile,
   expectNoSeriousAxeViolations,
+  getButton,
+  getVisibleText,
   readDeviceStorage,
   signIn,
   waitUntilStored,
 } from '../support/app';
-import {
-  expectQrPayload,
-  getButton,
-  getQrCode,
-  getVisibleText,
-  openPdf,
-} from '../support/bookings';
+import { expectQrPayload, getQrCode, openPdf } from '../support/bookings';
 import { expect, test } from '../support/fixtures';
 
 async function sharePdf(page, buttonName) {
-  const pendingDownload = page.waitForEvent('download');
-  await getButton(page, buttonName).click();
-  return parsePdf(await readFile(await (await pendingDownload).path()));
+  return parsePdf(await downloadFile(page, getButton(page, buttonName)));
 }
 
 test('opens a ticket, its QR and its PDF offline after 10 days, without an earlier visit', async ({
