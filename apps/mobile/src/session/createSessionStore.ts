@@ -1,7 +1,7 @@
 import type { Session } from '@escape-room/contract';
+import { Mutex } from 'async-mutex';
 import { getErrorCode } from '../api/ApiError';
 import { createStore } from '../createStore';
-import { createTaskQueue } from '../createTaskQueue';
 import type { DeviceServices } from '../device/DeviceServices';
 import { deleteAccountData } from './accountStorage';
 import { readSecret, writeSecret, type Secret } from './storedSecret';
@@ -32,11 +32,11 @@ export function createSessionStore(
 ): SessionStore {
   const { secureStorage } = deviceServices;
   const { getState, setState, subscribe } = createStore<SessionState | null>(null);
-  const enqueueUpdate = createTaskQueue();
+  const secretMutex = new Mutex();
 
   /** Runs read-modify-write cycles in order, so that a late revocation cannot undo a sign-in. */
   function updateSecret(getNextSecret: (secret: Secret) => Secret): Promise<void> {
-    return enqueueUpdate(async () =>
+    return secretMutex.runExclusive(async () =>
       writeSecret(secureStorage, getNextSecret(await readSecret(secureStorage))),
     );
   }

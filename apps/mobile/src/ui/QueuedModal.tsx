@@ -1,11 +1,11 @@
+import { Mutex } from 'async-mutex';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Modal, Platform, type ModalProps } from 'react-native';
-import { createTaskQueue } from '../createTaskQueue';
 
 /** Exceeds UIKit's dismissal animation, whose end an unmounted Modal does not report. */
 const DISMISSAL_DELAY_MS = Platform.OS === 'ios' ? 600 : 0;
 
-const enqueuePresentation = createTaskQueue();
+const presentationMutex = new Mutex();
 
 /**
  * A Modal that appears once every earlier one has been dismissed, so it must not contain another.
@@ -15,13 +15,10 @@ export function QueuedModal(modalProps: ModalProps): ReactElement | null {
   const [isPresented, setIsPresented] = useState(false);
 
   useEffect(() => {
-    let reportDismissal: () => void;
-    const dismissal = new Promise<void>((resolve) => (reportDismissal = resolve));
-    void enqueuePresentation(() => {
-      setIsPresented(true);
-      return dismissal;
-    });
-    return () => void setTimeout(reportDismissal, DISMISSAL_DELAY_MS);
+    const pendingLock = presentationMutex.acquire();
+    void pendingLock.then(() => setIsPresented(true));
+    return () =>
+      void pendingLock.then((releaseLock) => setTimeout(releaseLock, DISMISSAL_DELAY_MS));
   }, []);
 
   if (!isPresented) return null;

@@ -1,9 +1,9 @@
 import { gameMasterEndpoints, HTTP_STATUS_BY_ERROR_CODE, SECOND_MS } from '@escape-room/contract';
+import { Mutex } from 'async-mutex';
 import * as z from 'zod';
 import { ApiError, isClientError } from '../../api/ApiError';
 import type { ApiClient } from '../../api/createApiClient';
 import { createStore } from '../../createStore';
-import { createTaskQueue } from '../../createTaskQueue';
 import type { PhotoStore } from '../../device/DeviceServices';
 import type { AccountStorage } from '../../session/accountStorage';
 import { readStoredValue } from '../../session/readStoredValue';
@@ -73,7 +73,7 @@ export function createUploadQueue(options: UploadQueueOptions): UploadQueue {
     setState: setUploads,
     subscribe,
   } = createStore<readonly Upload[]>([]);
-  const enqueueWrite = createTaskQueue();
+  const storageMutex = new Mutex();
   let isStopped = false;
 
   async function storeUpload(bookingId: string, upload: Upload | null): Promise<void> {
@@ -84,7 +84,7 @@ export function createUploadQueue(options: UploadQueueOptions): UploadQueue {
     }
 
     setUploads(replaceUpload(getUploads()));
-    const pendingWrite = enqueueWrite(async () => {
+    const pendingWrite = storageMutex.runExclusive(async () => {
       // The stored queue also has the uploads of other browser tabs.
       const uploads = replaceUpload(await readStoredUploads(storage));
       await storage.setItem(STORAGE_KEY, JSON.stringify(z.array(uploadSchema).parse(uploads)));
