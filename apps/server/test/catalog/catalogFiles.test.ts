@@ -129,7 +129,7 @@ describe('a file', () => {
       () =>
         createWorkbook([
           cleanRows.schedules[0],
-          ['sotano', 'fri', '18:00', '19:30'],
+          ['sotano', 'fri', '18:00', '19:30'].map(convertToTypedCell),
           ['sotano', 'sat', '18:00', 'a confirmar'],
         ]),
     ],

@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@escape-room/contract';
-import type { Cell } from './cell';
+import { getTimeOfDay, type Cell } from './cell';
 
 const MAX_PRINTED_VALUE_LENGTH = 120;
 const PROGRESS_INTERVAL_MS = SECOND_MS;
@@ -27,7 +27,7 @@ function formatLocation({ fileName, rowNumber, columnName, value }: SourceLocati
     fileName,
     rowNumber && `row ${rowNumber}`,
     columnName && `column ${columnName}`,
-    value !== undefined && `value ${formatValue(value)}`,
+    value !== undefined && `value ${formatValue(getTimeOfDay(value) ?? value)}`,
   ]
     .filter(Boolean)
     .join(', ');

@@ -1,10 +1,7 @@
-import { MINUTE_MS } from '@escape-room/contract';
-import { foldText, getCellText, type Cell } from './cell';
+import { foldText, getTimeOfDay, type Cell } from './cell';
 import { CatalogInputError, formatValue } from './ImportLog';
 
 const TIME_PATTERN = /^(\d{1,2})(?:[:.h](\d{2})(?:[:.]00)?)?(am|pm|h)?$/;
-/** A spreadsheet stores a time without a date on day 0 of its epoch, which is 1900 or 1904. */
-const EPOCH_DATES = ['1899-12-30', '1904-01-01'];
 const CLOSED_PATTERN = /^(?:closed|cerrad[oa])$/;
 
 function formatTime(hour: number, minute: number): string {
@@ -14,11 +11,9 @@ function formatTime(hour: number, minute: number): string {
 /** Restores the text of a cell that a spreadsheet converted: 14.30 becomes the number 14.3. */
 function getTimesText(cell: Cell): string {
   if (cell instanceof Date) {
-    const time = new Date(Math.round(cell.getTime() / MINUTE_MS) * MINUTE_MS);
-    if (!EPOCH_DATES.some((date) => getCellText(time).startsWith(date))) {
-      throw new CatalogInputError('must be a time from 00:00 to 23:59, without a date');
-    }
-    return formatTime(time.getUTCHours(), time.getUTCMinutes());
+    const time = getTimeOfDay(cell);
+    if (!time) throw new CatalogInputError('must be a time from 00:00 to 23:59, without a date');
+    return time;
   }
   const text = foldText(cell);
   if (/^\d{1,2}\.5$/.test(text) || (typeof cell === 'number' && cell < 1)) {
