@@ -112,6 +112,7 @@ test('the form saves a name and a phone, and asks before discarding them', async
   await page.getByRole('button', { name: 'Save' }).click();
 
   await expect(page.getByText('Ana Núñez')).toBeVisible();
+  await expect(page.getByText('011 15-2345-6789', { exact: true })).toBeVisible();
   await expectSavedProfile(user, { name: 'Ana Núñez', phone: '+5491123456789' });
 });
 

@@ -8,6 +8,7 @@ export function createTestSession(userOverrides = {}) {
     email: 'ana@example.com',
     name: 'Ana Pérez',
     phone: null,
+    formattedPhone: null,
     locale: null,
     preferredPlayers: null,
     favouriteTypes: [],

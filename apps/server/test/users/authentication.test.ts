@@ -29,6 +29,7 @@ describe('POST /auth/signup', () => {
       email: 'new@example.com',
       name: 'Ana Pérez',
       phone: null,
+      formattedPhone: null,
       avatarUrl: null,
       locale: null,
       preferredPlayers: null,

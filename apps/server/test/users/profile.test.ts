@@ -60,7 +60,10 @@ describe('PATCH /me', () => {
     [null, null],
   ])('stores the phone %j as %j', async (phone, expectedPhone) => {
     const { api } = await createTestUser(server, { phone: '+541140000000' });
-    expect((await api.patch('/me', { phone })).body.phone).toBe(expectedPhone);
+    const { body } = await api.patch('/me', { phone });
+    expect(body.phone).toBe(expectedPhone);
+    // The form submits formattedPhone again when only the name changes.
+    expect((await api.patch('/me', { phone: body.formattedPhone })).body.phone).toBe(expectedPhone);
   });
 
   it.each([

@@ -34,6 +34,7 @@ export const userSchema = z.object({
   id: idSchema,
   email: z.string(),
   ...profileShape,
+  formattedPhone: z.string().nullable().describe('For display, such as 011 15-2345-6789'),
   avatarUrl: z.string().nullable(),
   notifyPrefs: notifyPrefsSchema,
   balanceCents: centsSchema,

@@ -26,7 +26,7 @@ export function EditProfileScreen({ navigation }: MainScreenProps<'EditProfile'>
   const user = useProfile();
   const { control, handleSubmit, setFocus, setError, formState } = useForm({
     resolver: zodResolver(detailsSchema),
-    values: { name: user.name, phone: user.phone ?? '' },
+    values: { name: user.name, phone: user.formattedPhone ?? '' },
     resetOptions: { keepDirtyValues: true },
   });
   const update = useApiMutation(userEndpoints.updateProfile, {

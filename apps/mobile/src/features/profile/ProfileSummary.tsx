@@ -29,9 +29,9 @@ export function ProfileSummary({ user }: { user: User }): ReactElement {
           <Text variant="small" color="textMuted" numberOfLines={1}>
             {user.email}
           </Text>
-          {user.phone !== null && (
+          {user.formattedPhone !== null && (
             <Text variant="small" color="textMuted">
-              {user.phone}
+              {user.formattedPhone}
             </Text>
           )}
         </View>

@@ -4,6 +4,7 @@ import type { Database } from '../../database/connection';
 import type { DB, Users } from '../../database/schema';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/ApiError';
+import { formatPhone } from './phoneNumbers';
 
 export type UserRow = Selectable<Users>;
 
@@ -79,6 +80,7 @@ export async function getUser(
     .executeTakeFirstOrThrow();
   return {
     ...user,
+    formattedPhone: user.phone && formatPhone(user.phone),
     avatarUrl: avatarKey && `${config.publicUrl}/${avatarKey}`,
     isGameMaster: user.gmVenueIds.length > 0,
     createdAt: user.createdAt.toISOString(),
