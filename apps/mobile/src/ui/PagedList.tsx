@@ -1,7 +1,7 @@
 import type { Page } from '@escape-room/contract';
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useMemo, type ComponentType, type ReactElement } from 'react';
+import { useMemo, type ComponentType, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { listPageItems } from '../api/pageItems';
 import { ErrorState } from './ErrorState';
@@ -28,6 +28,7 @@ interface PagedListProps<Item> {
   /** Replaces the refetch of query, for a header that shows other queries. */
   onRefresh?: () => Promise<unknown>;
   onScroll?: (offsetY: number) => void;
+  listRef?: Ref<FlashListRef<Item>>;
 }
 
 export function PagedList<Item extends { id: string }>({
@@ -40,6 +41,7 @@ export function PagedList<Item extends { id: string }>({
   isPadded = true,
   onRefresh,
   onScroll,
+  listRef,
 }: PagedListProps<Item>): ReactElement {
   const { data, error, isFetching, hasNextPage, isFetchNextPageError, refetch, fetchNextPage } =
     query;
@@ -78,6 +80,7 @@ export function PagedList<Item extends { id: string }>({
 
   return (
     <FlashList
+      ref={listRef}
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => renderItem(item, index)}

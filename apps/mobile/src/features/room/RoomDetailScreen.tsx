@@ -1,6 +1,7 @@
 import type { PublicReview } from '@escape-room/contract';
+import type { FlashListRef } from '@shopify/flash-list';
 import DoorClosed from 'lucide-react-native/icons/door-closed';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,12 +20,13 @@ import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { Skeleton } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
-import { SCREEN_GUTTER, spacing } from '../../ui/theme';
+import { MIN_TOUCH_TARGET, SCREEN_GUTTER, spacing } from '../../ui/theme';
 import { HiddenAuthors } from './HiddenAuthors';
 import { PhotoPager } from './PhotoPager';
 import { PublishedReview } from './PublishedReview';
 import { ReviewActions } from './ReviewActions';
 import { ReviewRow } from './ReviewRow';
+import { RoomFooter } from './RoomFooter';
 import { RoomOverview } from './RoomOverview';
 import { RoomPlaceholder } from './RoomPlaceholder';
 import { RoomToolbar } from './RoomToolbar';
@@ -53,6 +55,8 @@ export function RoomDetailScreen({
   const isPlayed = useSavedRoomPredicate('played');
   const [isToolbarOpaque, setIsToolbarOpaque] = useState(false);
   const [selectedReview, setSelectedReview] = useState<PublicReview | null>(null);
+  const listRef = useRef<FlashListRef<PublicReview>>(null);
+  const overviewHeightRef = useRef(0);
 
   const exploreAction = {
     label: t('room.exploreRooms'),
@@ -76,16 +80,30 @@ export function RoomDetailScreen({
     navigation.navigate('Checkout', { roomId, slotId, date: availability.selectedDate, players });
   }
 
+  function scrollToSlots(): void {
+    // The toolbar covers the top of the list.
+    const offset = overviewHeightRef.current - MIN_TOUCH_TARGET + spacing.md;
+    listRef.current?.scrollToOffset({ offset, animated: true });
+  }
+
   const header = (
     <>
-      <PhotoPager key={room.id} urls={room.photos} />
+      <View
+        onLayout={({ nativeEvent }) => {
+          overviewHeightRef.current = nativeEvent.layout.height;
+        }}
+      >
+        <PhotoPager key={room.id} urls={room.photos} />
+        <View style={styles.details}>
+          <RoomOverview room={room} isPlayed={isPlayed(room.id)}>
+            {publishedReview && <PublishedReview review={publishedReview} timeZone={timeZone} />}
+            {!room.active && (
+              <Banner icon={DoorClosed} message={t('room.inactive')} action={exploreAction} />
+            )}
+          </RoomOverview>
+        </View>
+      </View>
       <View style={styles.details}>
-        <RoomOverview room={room} isPlayed={isPlayed(room.id)}>
-          {publishedReview && <PublishedReview review={publishedReview} timeZone={timeZone} />}
-          {!room.active && (
-            <Banner icon={DoorClosed} message={t('room.inactive')} action={exploreAction} />
-          )}
-        </RoomOverview>
         {room.active && (
           <Section title={t('slots.title')}>
             <SlotPicker
@@ -113,12 +131,16 @@ export function RoomDetailScreen({
   );
 
   return (
-    <Screen isScrollable={false}>
+    <Screen
+      isScrollable={false}
+      footer={room.active && <RoomFooter room={room} onShowTimes={scrollToSlots} />}
+    >
       <View style={{ height: insets.top }} />
       <OfflineBanner query={{ data: room, error, refetch: refetchAll }} />
       <View style={styles.content}>
         <RoomToolbar room={room} isFavourite={isFavourite(room.id)} isOpaque={isToolbarOpaque} />
         <PagedList
+          listRef={listRef}
           query={reviewsQuery}
           header={header}
           renderItem={(review) => (

@@ -7,7 +7,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatPlayerRange } from '../../components/formatPlayerRange';
-import { RoomPrice } from '../../components/RoomPrice';
 import { RoomRating } from '../../components/RoomRating';
 import { useSavedRoomUpdater } from '../../components/useSavedRoomUpdater';
 import { useLanguage } from '../../i18n/useLanguage';
@@ -46,11 +45,10 @@ export function RoomOverview({ room, isPlayed, children }: RoomOverviewProps): R
         <Text role="heading" variant="display" isUppercase>
           {room.name}
         </Text>
-        <Text color="textMuted">
-          {room.venue.name} · {room.venue.city}
-        </Text>
-        <View style={styles.priceRow}>
-          <RoomPrice room={room} amountVariant="heading" />
+        <View style={styles.venueRow}>
+          <Text color="textMuted" style={styles.venue}>
+            {room.venue.name} · {room.venue.city}
+          </Text>
           <RoomRating room={room} />
         </View>
       </View>
@@ -86,14 +84,14 @@ export function RoomOverview({ room, isPlayed, children }: RoomOverviewProps): R
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  priceRow: {
+  venueRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.md,
-    marginTop: spacing.sm,
   },
+  venue: { flexShrink: 1 },
   facts: {
     flexDirection: 'row',
     flexWrap: 'wrap',
