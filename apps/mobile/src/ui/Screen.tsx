@@ -54,14 +54,14 @@ export function Screen({
     <View style={[styles.screen, safeAreaPadding]}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {title !== undefined && (
-          <View style={styles.header}>
+          <View style={[styles.header, !isBackButtonShown && styles.leadingHeader]}>
             {isBackButtonShown && <BackButton />}
             <Text
               role="heading"
               variant={isBackButtonShown ? 'title' : 'display'}
               isUppercase
               numberOfLines={2}
-              style={[styles.fill, !isBackButtonShown && styles.leadingTitle]}
+              style={isBackButtonShown ? styles.fill : styles.leadingTitle}
             >
               {title}
             </Text>
@@ -98,7 +98,9 @@ const useStyles = createThemedStyles((colors) => ({
     gap: spacing.xs,
     paddingHorizontal: spacing.xs,
   },
-  leadingTitle: { marginLeft: SCREEN_GUTTER - spacing.xs },
+  // With a large font, headerAction wraps below the title.
+  leadingHeader: { flexWrap: 'wrap', alignContent: 'center', paddingLeft: SCREEN_GUTTER },
+  leadingTitle: { flexGrow: 1, flexShrink: 1 },
   content: { flexGrow: 1, paddingBottom: spacing.xl },
   paddedContent: { gap: spacing.lg, paddingHorizontal: SCREEN_GUTTER, paddingTop: spacing.sm },
   footer: {

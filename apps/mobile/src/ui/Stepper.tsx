@@ -32,8 +32,10 @@ export function Stepper({
 }: StepperProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View role="group" aria-label={label} style={rowStyles.row}>
-      <RowLabel label={label} description={description} />
+    <View role="group" aria-label={label} style={[rowStyles.row, styles.stepper]}>
+      <View style={styles.label}>
+        <RowLabel label={label} description={description} />
+      </View>
       <View style={styles.controls}>
         <IconButton
           icon={Minus}
@@ -58,6 +60,9 @@ export function Stepper({
 }
 
 const styles = StyleSheet.create({
+  // With a large font, the controls wrap below the label.
+  stepper: { flexWrap: 'wrap', alignContent: 'center', rowGap: 0 },
+  label: { flexDirection: 'row', flexGrow: 1, flexBasis: '45%' },
   controls: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, Switch, View } from 'react-native';
 import { RowLabel, rowStyles } from './RowLabel';
-import { useTheme } from './theme';
+import { MIN_TOUCH_TARGET, spacing, useTheme } from './theme';
 
 interface SwitchRowProps {
   label: string;
@@ -38,10 +38,15 @@ export function SwitchRow({
         disabled={isDisabled}
         onValueChange={onChange}
         trackColor={{ false: colors.controlBorder, true: colors.accent }}
+        style={styles.switch}
         {...thumbColors}
       />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ labelTarget: { flex: 1 } });
+// The switch is smaller than MIN_TOUCH_TARGET, so the label's target extends behind it.
+const styles = StyleSheet.create({
+  labelTarget: { flex: 1, paddingRight: MIN_TOUCH_TARGET + spacing.lg },
+  switch: { position: 'absolute', right: 0, alignSelf: 'center' },
+});

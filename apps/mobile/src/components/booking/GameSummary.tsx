@@ -35,7 +35,7 @@ export function GameSummary({
           {room.name}
         </Text>
         <Text isBold>{formatDateTime(startsAt, venue.timeZone, language, 'shortDateTime')}</Text>
-        <Text variant="small" color="textMuted" numberOfLines={1}>
+        <Text variant="small" color="textMuted" numberOfLines={2}>
           {players !== undefined && `${t('common.playerCount', { count: players })} · `}
           {venue.name}
         </Text>

@@ -133,4 +133,4 @@ export function ExploreScreen(): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({ cityButton: { maxWidth: '54%', marginRight: spacing.md } });
+const styles = StyleSheet.create({ cityButton: { flexShrink: 1, marginRight: spacing.md } });

@@ -60,7 +60,7 @@ export function FilterBar({
           <Chip
             role="button"
             icon={CalendarDays}
-            label={dateLabel}
+            label={filters.date ? dateLabel : t('explore.pickDate')}
             accessibilityLabel={`${t('slots.date')}: ${dateLabel}`}
             isSelected={filters.date !== undefined}
             onPress={() => setIsCalendarVisible(true)}

@@ -22,6 +22,7 @@ import { useMainNavigation } from '../../navigation/routes';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { spacing, stateStyles } from '../../ui/theme';
+import { usePhotoAspectRatio } from './usePhotoAspectRatio';
 
 interface RoomCardProps {
   room: RoomSearchResult;
@@ -36,6 +37,7 @@ export function RoomCard({ room, players, isFavourite }: RoomCardProps): ReactEl
   const navigation = useMainNavigation();
   const updateFavourite = useSavedRoomUpdater('favourites');
   const currentTime = useServerTime(MINUTE_MS);
+  const aspectRatio = usePhotoAspectRatio();
   const { id: roomId, venue, distanceKm } = room;
   const today = getLocalDate(currentTime, venue.timeZone);
   // A cached card can be older than its slots.
@@ -60,7 +62,7 @@ export function RoomCard({ room, players, isFavourite }: RoomCardProps): ReactEl
         onPress={() => navigation.navigate('RoomDetail', { roomId, date: slots[0]?.date, players })}
         style={({ pressed }) => pressed && stateStyles.pressed}
       >
-        <RoomPhoto url={room.thumbnailUrl} />
+        <RoomPhoto url={room.thumbnailUrl} style={{ aspectRatio }} />
         <View style={styles.heading}>
           <Text variant="title" isUppercase numberOfLines={2} style={styles.name}>
             {room.name}
@@ -108,7 +110,7 @@ export function RoomCard({ room, players, isFavourite }: RoomCardProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, paddingVertical: spacing.lg },
+  card: { gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.xl },
   heading: {
     flexDirection: 'row',
     alignItems: 'flex-start',
@@ -117,6 +119,6 @@ const styles = StyleSheet.create({
   },
   name: { flex: 1 },
   details: { marginBottom: spacing.xs },
-  favouriteButton: { position: 'absolute', top: spacing.lg + spacing.xs, right: spacing.xs },
+  favouriteButton: { position: 'absolute', top: spacing.sm + spacing.xs, right: spacing.xs },
   noTimes: { marginTop: -spacing.sm },
 });
