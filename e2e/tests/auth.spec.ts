@@ -49,6 +49,10 @@ test('the first screen shows the withdrawal link without scrolling', async ({ pa
   const [openedPage] = await Promise.all([page.context().waitForEvent('page'), link.click()]);
 
   await expect(openedPage).toHaveURL(`${server.url}/withdrawal`);
+
+  // Sign up is the first screen of an invited friend.
+  await page.goto('/sign-up');
+  await expect(link).toBeInViewport({ ratio: 1 });
 });
 
 test('sign-up shows each error at its field and keeps the input', async ({ page, server }) => {

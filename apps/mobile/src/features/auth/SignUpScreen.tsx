@@ -20,6 +20,7 @@ import { Screen } from '../../ui/Screen';
 import { useAuthFlow } from './AuthFlowProvider';
 import { GoogleSignIn } from './GoogleSignIn';
 import { InviteNotice } from './InviteNotice';
+import { ConsumerLinks } from './ServerPageLinks';
 import { TermsCheckbox } from './TermsCheckbox';
 import { useEmailFieldProps } from './useEmailFieldProps';
 import { useInitialContactChannel } from './useInitialContactChannel';
@@ -66,6 +67,7 @@ export function SignUpScreen({ navigation }: AuthScreenProps<'SignUp'>): ReactEl
     <>
       {signUp.error?.code !== 'email_taken' && <ErrorBanner error={signUp.error} />}
       <Button label={t('auth.createAccount')} isLoading={signUp.isPending} onPress={submitForm} />
+      <ConsumerLinks />
     </>
   );
 

@@ -24,7 +24,7 @@ export function TermsCheckbox({
         errorMessage={isInvalid ? t('errors.codes.terms_required') : undefined}
         onChange={onChange}
       />
-      <ServerPageLinks pages={['terms', 'privacy', 'withdrawal']} />
+      <ServerPageLinks pages={['terms', 'privacy']} />
     </View>
   );
 }
