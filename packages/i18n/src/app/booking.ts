@@ -65,7 +65,7 @@ const es: Translations<typeof en> = {
   viewGroup: 'Ver grupo',
   terms: {
     groupDeadline:
-      'Si el {{deadline}} falta alguna parte, se libera el horario y devolvemos lo pagado.',
+      'Hay tiempo para pagar hasta el {{deadline}}. Si falta alguna parte, se libera el horario y devolvemos lo pagado.',
     bookerCancels: 'Cancelación gratis hasta el {{deadline}}.',
     organiserCancels: 'Quien organiza puede cancelar con devolución total hasta el {{deadline}}.',
     notCancellable: 'Una vez confirmada, esta reserva no se puede cancelar.',
@@ -78,7 +78,7 @@ const es: Translations<typeof en> = {
       keep: 'Mantener reserva',
     },
     group: { title: '¿Cancelar este grupo?', confirm: 'Cancelar grupo', keep: 'Mantener grupo' },
-    withRefunds: 'Se libera el horario y esto vuelve al saldo en la app de quienes pagaron:',
+    withRefunds: 'Se libera el horario y lo pagado vuelve como saldo en la app:',
     withoutRefunds: 'Se libera el horario. Como no hubo pagos, no hay nada para devolver.',
   },
   share: { copied: 'Copiado. Pegalo en tu chat.', downloaded: 'Se guardó en tus descargas.' },

@@ -31,7 +31,7 @@ const es: Translations<typeof en> = {
   paymentMode: 'Cómo pagar',
   payAll: 'Pagar todo',
   split: 'Dividir en grupo',
-  payAllInstead: 'Cambiar a Pagar todo',
+  payAllInstead: 'Mejor pago todo',
   memberShare_one: 'La otra persona paga',
   memberShare_other: 'Otras {{count}} personas, c/u',
   confirm: 'Confirmar · {{amount}}',

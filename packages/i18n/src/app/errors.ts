@@ -73,7 +73,7 @@ const es: Translations<typeof en> = {
     email_taken: 'Ya hay una cuenta con este email. Ingresá o recuperá tu contraseña.',
     password_required: 'Ingresá la contraseña de tu cuenta para vincular Google.',
     idempotency_key_reused: 'No pudimos procesar ese pedido. Probá de nuevo.',
-    slot_unavailable: 'Alguien acaba de tomar este horario. Elegí otro.',
+    slot_unavailable: 'Alguien acaba de reservar este horario. Elegí otro.',
     price_changed: 'El precio cambió. Revisá el nuevo total antes de confirmar.',
     amount_below_minimum: 'Lo que queda por pagar es menos que el mínimo que podemos cobrar.',
     too_many_pending_bookings:

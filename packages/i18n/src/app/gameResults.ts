@@ -37,7 +37,7 @@ const es: Translations<typeof en> = {
     shareMessage: '¡Escapamos de {{roomName}}, de {{venueName}}, en {{duration}}!',
   },
   notEscaped: {
-    headline: 'Esta vez no',
+    headline: 'Esta vez no se dio',
     option: 'No escaparon',
     shareMessage: '{{roomName}}, de {{venueName}}, nos ganó después de {{duration}}. ¿Te animás?',
   },

@@ -99,7 +99,7 @@ const es: Translations<typeof en> = {
     noMembers: {
       title: 'Mandales el link',
       message:
-        'Quienes faltan pagar todavía no abrieron la invitación, así que no podemos avisarles.',
+        'Quienes tienen que pagar todavía no abrieron la invitación, así que no podemos avisarles.',
     },
   },
   notices: {

@@ -28,8 +28,8 @@ const es: Translations<typeof en> = {
   push: {
     title: 'Que no se te pase el juego',
     explanation:
-      'Te recordamos antes de jugar y te avisamos cuando pagan tus amigos. Ahora tu teléfono te va a pedir permiso.',
-    off: 'Las notificaciones están apagadas en este teléfono: solo vas a ver los avisos dentro de la app.',
+      'Te avisamos antes de jugar y cuando pagan tus amigos. Ahora tu teléfono te va a pedir permiso.',
+    off: 'Las notificaciones están desactivadas en este teléfono: solo vas a ver los avisos dentro de la app.',
     turnOn: 'Activar',
   },
 };

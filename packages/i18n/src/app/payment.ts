@@ -99,7 +99,7 @@ const es: Translations<typeof en> = {
     },
     refunded: {
       title: 'Pago devuelto',
-      message: 'Se devolvió {{amount}} al medio con el que pagaste.',
+      message: 'Devolvimos {{amount}} al medio con el que pagaste.',
     },
     expired: {
       title: 'Se acabó el tiempo',

@@ -65,6 +65,7 @@ const en = {
     title: 'Sign out?',
     message:
       'Tickets and anything else saved on this device will be removed from it. Your bookings and balance stay in your account.',
+    finishPhotoWarning: "Any finish photo that hasn't been uploaded yet will be lost.",
   },
   balance: {
     label: 'Balance',
@@ -120,7 +121,7 @@ const es: Translations<typeof en> = {
     remove: 'Quitar foto',
   },
   gameMaster: 'Panel de Game Master',
-  gameMasterDescription: 'Reservas de hoy e ingresos',
+  gameMasterDescription: 'Reservas de hoy y control de entradas',
   preferences: {
     title: 'Preferencias',
     language: 'Idioma',
@@ -130,7 +131,7 @@ const es: Translations<typeof en> = {
       en: 'English',
     },
     players: 'Jugadores habituales',
-    anyPlayers: 'Sin definir',
+    anyPlayers: 'Varía',
     favouriteTypes: 'Tipos favoritos',
     favouriteTypesDescription: 'Aparecen primero en Explorar.',
   },
@@ -163,13 +164,14 @@ const es: Translations<typeof en> = {
     alwaysSent: 'Las confirmaciones, cancelaciones y devoluciones siempre aparecen en Avisos.',
   },
   help: 'Ayuda y legales',
-  withdrawalDescription: 'Revocá una compra',
+  withdrawalDescription: 'Si te arrepentiste de una compra',
   account: 'Cuenta',
   signOut: {
     label: 'Cerrar sesión',
     title: '¿Cerrar sesión?',
     message:
       'Se borran de este dispositivo las entradas y todo lo guardado. Tus reservas y tu saldo quedan en tu cuenta.',
+    finishPhotoWarning: 'Si quedó alguna foto final sin subir, se pierde.',
   },
   balance: {
     label: 'Saldo',

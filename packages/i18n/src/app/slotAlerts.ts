@@ -14,7 +14,7 @@ const en = {
 const es: Translations<typeof en> = {
   title: 'Mis alertas',
   offer: 'Avisame si se libera un horario',
-  offDescription: 'Un aviso, para este día.',
+  offDescription: 'Te avisamos una vez, solo por este día.',
   onDescription: 'Activada para este día.',
   explanation:
     'Te avisamos una vez cuando se libere un horario en estos días. La alerta no lo reserva.',

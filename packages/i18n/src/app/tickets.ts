@@ -61,12 +61,12 @@ const es: Translations<typeof en> = {
   periods: { upcoming: 'Próximas', past: 'Pasadas' },
   empty: {
     upcoming: {
-      title: 'No tenés juegos próximos',
+      title: 'No tenés próximas reservas',
       message: 'Reservá una sala y tu entrada va a estar acá, incluso sin conexión.',
     },
     past: {
-      title: 'No tenés juegos pasados',
-      message: 'Acá vas a ver los que jugaste o cancelaste.',
+      title: 'No tenés reservas pasadas',
+      message: 'Acá vas a ver las que jugaste o cancelaste.',
     },
   },
   statuses: {
@@ -103,7 +103,7 @@ const es: Translations<typeof en> = {
   editReview: 'Editar reseña',
   gameSection: 'Tu juego',
   timeRange: 'De {{start}} a {{end}}',
-  openInMaps: 'Abrir en mapas',
+  openInMaps: 'Abrir en el mapa',
   callVenue: 'Llamar al local',
   viewRoom: 'Ver sala',
   paymentSection: 'Pago',
