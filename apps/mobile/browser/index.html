@@ -7,6 +7,8 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <meta name="google-web-client-id" content="" />
+    <!-- Prevents a request for /favicon.ico before mountApp adds the icon. -->
+    <link rel="icon" href="data:," />
     <title>Escape Room Booking</title>
   </head>
   <body>

@@ -6,6 +6,8 @@
       name="viewport"
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
+    <!-- Prevents a request for /favicon.ico before mountApp adds the icon. -->
+    <link rel="icon" href="data:," />
     <title>Escape Room Booking</title>
   </head>
   <body>
