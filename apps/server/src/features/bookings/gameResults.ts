@@ -41,16 +41,26 @@ export async function replaceGameResult(
 }
 
 export function getGameTotals(database: Database, userId: string): Promise<GameTotals> {
-  return database
-    .selectFrom('gameResults')
-    .select([
-      sql<number>`count(*)`.as('resultCount'),
-      sql<number>`count(*) FILTER (WHERE has_escaped)`.as('escapeCount'),
-      sql<number | null>`min(duration_seconds) FILTER (WHERE has_escaped)`.as(
-        'bestDurationSeconds',
-      ),
-    ])
-    .innerJoin('ticketHolders', 'ticketHolders.bookingId', 'gameResults.bookingId')
-    .where('userId', '=', userId)
-    .executeTakeFirstOrThrow();
+  return (
+    database
+      .selectFrom('ticketHolders')
+      // LIMIT keeps this an index probe; a frequent player's join is planned as a scan of all results.
+      .crossJoinLateral((builder) =>
+        builder
+          .selectFrom('gameResults')
+          .selectAll()
+          .whereRef('bookingId', '=', 'ticketHolders.bookingId')
+          .limit(1)
+          .as('result'),
+      )
+      .select([
+        sql<number>`count(*)`.as('resultCount'),
+        sql<number>`count(*) FILTER (WHERE has_escaped)`.as('escapeCount'),
+        sql<number | null>`min(duration_seconds) FILTER (WHERE has_escaped)`.as(
+          'bestDurationSeconds',
+        ),
+      ])
+      .where('userId', '=', userId)
+      .executeTakeFirstOrThrow()
+  );
 }

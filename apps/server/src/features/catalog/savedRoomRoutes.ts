@@ -33,10 +33,11 @@ const favouriteCursorSchema = z.tuple([instantSchema, idSchema]);
 const playedCursorSchema = z.tuple([dateSchema, idSchema]);
 
 function buildListSql(tableName: string, sortColumn: string, sortFieldSql: string): string {
+  // OFFSET 0 keeps each join an index probe, so LIMIT ends the ordered scan of the saved rooms.
   return `SELECT ${buildRoomSummarySql('$2')}, saved.room_id, ${sortFieldSql} AS ${sortColumn}
-    FROM ${tableName} AS saved
-      JOIN rooms ON rooms.id = saved.room_id
-      JOIN venues ON venues.id = rooms.venue_id
+    FROM ${tableName} AS saved,
+      LATERAL (SELECT * FROM rooms WHERE id = saved.room_id OFFSET 0) AS rooms,
+      LATERAL (SELECT * FROM venues WHERE id = rooms.venue_id OFFSET 0) AS venues
     WHERE saved.user_id = $1
       AND ($5::uuid IS NULL OR (saved.${sortColumn}, saved.room_id) < ($4, $5))
     ORDER BY saved.${sortColumn} DESC, saved.room_id DESC LIMIT $3`;

@@ -55,11 +55,12 @@ export async function listTodayBookings(
   venueIds: string[],
   { cursor, limit }: PageQuery,
 ): Promise<Page<GameMasterBooking>> {
-  const [startsAt, id] = decodeCursor(cursor, cursorSchema) ?? ['-infinity', null];
+  // A default such as -infinity would replace the day's start as the lower bound of the index scan.
+  const [startsAt, id] = decodeCursor(cursor, cursorSchema) ?? [null, null];
   const { rows } = await sql<BookingRow>`${SELECT_BOOKINGS_SQL}
     WHERE venues.id = ANY(${venueIds}) AND bookings.status = ANY(${PAID_BOOKING_STATUSES})
       AND ${buildStartsTodaySql(clock.getCurrentTime())}
-      AND (bookings.starts_at, bookings.id) > (${startsAt}, ${id})
+      AND (${id}::uuid IS NULL OR (bookings.starts_at, bookings.id) > (${startsAt}, ${id}))
     ORDER BY bookings.starts_at, bookings.id LIMIT ${limit + 1}`.execute(database);
   return createPage(
     rows,

@@ -14,12 +14,14 @@ const MAX_REMINDER_COUNT_PER_RUN = 1000;
 /** Reminders that are due together, as after an outage, are sent as one. */
 function buildDuePredicate(currentTime: Date): Expression<SqlBool> {
   const conditions = REMINDER_LEAD_TIMES_MS.map(
-    (leadTimeMs) => sql`(starts_at > ${currentTime}
-      AND starts_at <= ${addMilliseconds(currentTime, leadTimeMs)}
+    (leadTimeMs) => sql`(starts_at <= ${addMilliseconds(currentTime, leadTimeMs)}
       AND starts_at - ${leadTimeMs} * interval '1 millisecond'
         > coalesce(reminders_handled_until, confirmed_at))`,
   );
-  return sql`status = 'confirmed' AND (${sql.join(conditions, sql` OR `)})`;
+  // The bounds outside the disjunction limit an index scan in the order of starts_at.
+  return sql`status = 'confirmed' AND starts_at > ${currentTime}
+    AND starts_at <= ${addMilliseconds(currentTime, Math.max(...REMINDER_LEAD_TIMES_MS))}
+    AND (${sql.join(conditions, sql` OR `)})`;
 }
 
 async function sendReminder(
