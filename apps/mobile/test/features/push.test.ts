@@ -168,6 +168,19 @@ describe('push message', () => {
     expect(screen.queryByRole('heading', { name: 'Balance history' })).toBeNull();
     expect(api.listRequests('POST /notifications/')).toHaveLength(1);
   });
+
+  it('opens its screen when its tap recreates the Android activity of a running process', async () => {
+    const device = createSignedInDevice({ permissionStatus: 'granted' }, 1);
+    await renderApp(api, device);
+    await screen.findByLabelText('Notifications, 1 unread');
+    await screen.unmountAsync();
+
+    const pushData = createTestPush();
+    device.push.getInitialPush = async () => pushData;
+    await renderApp(api, device);
+
+    expect(await screen.findByRole('heading', { name: 'Balance history' })).toBeOnTheScreen();
+  });
 });
 
 it('omits an inbox item whose kind is newer than the app', async () => {

@@ -1,12 +1,14 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import type { PushReceiver } from '../../device/DeviceServices';
 import { useDeviceServices } from '../../device/useDeviceServices';
 import { useDeviceTokenRegistration } from './useDeviceTokenRegistration';
 import { useNotificationOpener } from './useNotificationOpener';
 
-/** A receiver reports the same initial push for the whole process, across sessions. */
-const receiversWithConsumedInitialPush = new WeakSet<PushReceiver>();
+/**
+ * iOS reports the same initial push to every session of a process. Android reports a new one when
+ * a tap recreates the activity of a running process.
+ */
+const openedInitialPushIds = new Set<string>();
 
 /** Call it once per session, from a screen that stays mounted. */
 export function usePushNotifications(): void {
@@ -24,8 +26,10 @@ export function usePushNotifications(): void {
   useEffect(() => push?.subscribeToOpenedPush(openNotification), [push, openNotification]);
 
   useEffect(() => {
-    if (!push || receiversWithConsumedInitialPush.has(push)) return;
-    receiversWithConsumedInitialPush.add(push);
-    void push.getInitialPush().then((pushData) => pushData && openNotification(pushData));
+    void push?.getInitialPush().then((pushData) => {
+      if (!pushData || openedInitialPushIds.has(pushData.notificationId)) return;
+      openedInitialPushIds.add(pushData.notificationId);
+      openNotification(pushData);
+    });
   }, [push, openNotification]);
 }
