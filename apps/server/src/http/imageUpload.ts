@@ -4,21 +4,27 @@ import { Semaphore } from 'async-mutex';
 import { errorCodes, type FastifyInstance, type FastifyRequest } from 'fastify';
 import { ApiError } from './ApiError';
 
-const MAX_BUFFERED_UPLOAD_BYTES = 4 * MAX_IMAGE_BYTES;
+/** Read without a reservation, so that a small upload never waits for a slow client. */
+const MAX_UNRESERVED_BYTES = 512 * 1024;
+const MAX_RESERVED_BYTES = 4 * MAX_IMAGE_BYTES;
 
-/** An upload reserves its declared size. One that does not fit waits, with its body unread. */
-const bufferedBytesSemaphore = new Semaphore(MAX_BUFFERED_UPLOAD_BYTES);
+/** A larger upload reserves its declared size. One that does not fit waits, with the rest unread. */
+const reservedBytesSemaphore = new Semaphore(MAX_RESERVED_BYTES);
 
-async function readBody(message: IncomingMessage): Promise<Buffer> {
-  const chunks: Buffer[] = [];
-  let byteCount = 0;
+/** Appends to prefix until the body ends or the result is longer than maxByteCount. */
+async function readBytes(
+  message: IncomingMessage,
+  prefix: Buffer,
+  maxByteCount: number,
+): Promise<Buffer> {
+  const chunks = [prefix];
+  let byteCount = prefix.length;
   try {
-    // The socket must stay open for the 413 response.
     const iterator: AsyncIterable<Buffer> = message.iterator({ destroyOnReturn: false });
     for await (const chunk of iterator) {
-      byteCount += chunk.length;
-      if (byteCount > MAX_IMAGE_BYTES) break;
       chunks.push(chunk);
+      byteCount += chunk.length;
+      if (byteCount > maxByteCount) break;
     }
   } catch (cause) {
     throw new ApiError('invalid_image', 'body must be complete', { cause });
@@ -26,6 +32,20 @@ async function readBody(message: IncomingMessage): Promise<Buffer> {
   if (byteCount > MAX_IMAGE_BYTES) throw new errorCodes.FST_ERR_CTP_BODY_TOO_LARGE();
   if (byteCount === 0) throw new ApiError('invalid_image', 'body must not be empty');
   return Buffer.concat(chunks);
+}
+
+async function consumeBody(
+  message: IncomingMessage,
+  handleBody: (body: Buffer) => Promise<void>,
+): Promise<void> {
+  const declaredByteCount = Number(message.headers['content-length'] ?? MAX_IMAGE_BYTES);
+  if (declaredByteCount > MAX_IMAGE_BYTES) throw new errorCodes.FST_ERR_CTP_BODY_TOO_LARGE();
+  const prefix = await readBytes(message, Buffer.alloc(0), MAX_UNRESERVED_BYTES);
+  if (prefix.length <= MAX_UNRESERVED_BYTES) return handleBody(prefix);
+  return reservedBytesSemaphore.runExclusive(
+    async () => handleBody(await readBytes(message, prefix, MAX_IMAGE_BYTES)),
+    declaredByteCount,
+  );
 }
 
 /** Registers a PUT, authorized by a signed URL, whose body is read as bytes of any Content-Type. */
@@ -47,12 +67,7 @@ export function registerImageUpload(
       path,
       { config: { access: 'signedUrl' }, bodyLimit: MAX_IMAGE_BYTES },
       async (request, reply) => {
-        const byteCount = Number(request.headers['content-length']) || MAX_IMAGE_BYTES;
-        if (byteCount > MAX_IMAGE_BYTES) throw new errorCodes.FST_ERR_CTP_BODY_TOO_LARGE();
-        await bufferedBytesSemaphore.runExclusive(
-          async () => handleUpload(await readBody(request.raw), request),
-          byteCount,
-        );
+        await consumeBody(request.raw, (imageBytes) => handleUpload(imageBytes, request));
         return reply.code(204).send();
       },
     );

@@ -8,6 +8,8 @@ import { createTestUser } from '../support/factories';
 import { startTestServer } from '../support/testServer';
 
 const CONCURRENT_UPLOAD_COUNT = 12;
+/** More than the server reads without a reservation. */
+const LARGE_UPLOAD_BYTES = 513 * 1024;
 
 let server, uploadUrl, jpegBytes;
 beforeAll(async () => {
@@ -44,14 +46,26 @@ it.each([
   request.destroy();
 });
 
-it('accepts more uploads than it buffers at once, also after as many were aborted', async () => {
+it('refuses a Content-Length past the image limit before the body starts', async () => {
+  const headers = { 'content-length': MAX_IMAGE_BYTES + 1 };
+  const request = http.request(uploadUrl, { method: 'PUT', headers, agent: false });
+  request.on('error', () => {}).flushHeaders();
+
+  const [response] = await once(request, 'response');
+
+  expect(response.statusCode).toBe(413);
+  request.destroy();
+});
+
+it('accepts a small upload while large ones stall, and large ones after those are aborted', async () => {
+  const paddedBytes = Buffer.concat([jpegBytes], LARGE_UPLOAD_BYTES);
   const startUploads = () =>
-    Array.from({ length: CONCURRENT_UPLOAD_COUNT }, () => startUpload(jpegBytes));
+    Array.from({ length: CONCURRENT_UPLOAD_COUNT }, () => startUpload(paddedBytes));
   const abortedRequests = startUploads();
   await Promise.all(
     abortedRequests.map((request) => new Promise((resolve) => request.write('0', resolve))),
   );
-  await server.api.get('/health/ready');
+  expect((await server.api.put(uploadUrl, jpegBytes)).status).toBe(204);
   for (const request of abortedRequests.toReversed()) request.destroy();
 
   const results = await Promise.all(
@@ -62,3 +76,12 @@ it('accepts more uploads than it buffers at once, also after as many were aborte
     Array(CONCURRENT_UPLOAD_COUNT).fill(204),
   );
 });
+
+it.each([512 * 1024, 512 * 1024 + 1, MAX_IMAGE_BYTES])(
+  'accepts an image of %i bytes',
+  async (byteCount) => {
+    expect((await server.api.put(uploadUrl, Buffer.concat([jpegBytes], byteCount))).status).toBe(
+      204,
+    );
+  },
+);
