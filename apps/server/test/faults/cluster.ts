@@ -8,7 +8,7 @@ import { startFakeMercadoPago } from '../support/fakeMercadoPago';
 import { startSmtpServer } from '../support/smtpServer';
 import { createTestDatabase } from '../support/testDatabase';
 import { startDatabaseProxy, startFaultProxy } from './faultProxy';
-import { ServerProcess } from './serverProcess';
+import { createServerBundle, ServerProcess } from './serverProcess';
 
 const startFakeFcm = () =>
   startFakeHttpService(({ url }) =>
@@ -32,8 +32,9 @@ export async function startCluster(processCount, logLevel = 'debug') {
     startSmtpServer(),
     startFakeMercadoPago(),
     startFakeFcm(),
+    createServerBundle(),
   ]);
-  const [testDatabase, smtpServer, mercadoPago, fcm] = services;
+  const [testDatabase, smtpServer, mercadoPago, fcm, bundle] = services;
   const proxies = {
     database: await startDatabaseProxy(testDatabase.databaseUrl),
     smtp: await startFaultProxy(smtpServer.url),
@@ -60,7 +61,10 @@ export async function startCluster(processCount, logLevel = 'debug') {
     fcm: { apiUrl: proxies.push.url, serviceAccount: createServiceAccount(proxies.push.url) },
     storageDirectory: path.join(testDatabase.storageDirectory, 'files'),
   };
-  const serverProcesses = Array.from({ length: processCount }, () => new ServerProcess(settings));
+  const serverProcesses = Array.from(
+    { length: processCount },
+    () => new ServerProcess(bundle.path, settings),
+  );
   await Promise.all(serverProcesses.map((serverProcess) => serverProcess.start()));
 
   return {

@@ -15,6 +15,9 @@ const SEED = Number(process.env.FAULT_TEST_SEED ?? 1);
 const KILL_COUNT = Number(process.env.FAULT_TEST_KILL_COUNT ?? 4);
 /** Every workload sends more requests than this. */
 const MAX_REQUEST_COUNT_BEFORE_FAULT = 10;
+/** A workload that sends fewer is followed by the kill, while its jobs run. */
+const MAX_REQUEST_COUNT_BEFORE_KILL = 30;
+const MAX_KILL_DELAY_MS = 30;
 const TERMINATION_INTERVAL_MS = 40;
 const TERMINATION_COUNT = 25;
 
@@ -68,7 +71,8 @@ describe(`two processes with FAULT_TEST_SEED ${SEED}`, { timeout: 2 * RECOVERY_T
         const restartPromises = serverProcesses
           .slice(0, KILL_COUNT - killCount)
           .map(async (serverProcess) => {
-            const [requestCount, delayMs] = [getRandomInteger(1, 25), getRandomInteger(0, 30)];
+            const requestCount = getRandomInteger(1, MAX_REQUEST_COUNT_BEFORE_KILL);
+            const delayMs = getRandomInteger(0, MAX_KILL_DELAY_MS);
             await Promise.race([waitForRequests(requestCount), workloadPromise]);
             await setTimeout(delayMs);
             await serverProcess.kill();

@@ -1,9 +1,20 @@
 import { fork } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { rm } from 'node:fs/promises';
 import { createInterface } from 'node:readline';
+import { bundleServer } from '../../scripts/bundleServer';
 import { resolvePackagePath } from '../../src/packagePath';
 
 export const APPLICATION_NAME = 'fault-test-server';
+
+/** A bundle starts faster than the source under tsx. */
+export async function createServerBundle() {
+  const outputDirectory = resolvePackagePath(`.cache/${randomUUID()}`);
+  const bundlePath = `${outputDirectory}/main.js`;
+  await bundleServer(resolvePackagePath('test/faults/serverMain.ts'), bundlePath);
+  return { path: bundlePath, close: () => rm(outputDirectory, { recursive: true }) };
+}
 
 /** A restartable child process that runs serverMain.ts. */
 export class ServerProcess {
@@ -14,14 +25,14 @@ export class ServerProcess {
   /** Each exit that kill() did not cause. */
   crashes = [];
 
-  constructor(settings) {
+  constructor(bundlePath, settings) {
+    this.bundlePath = bundlePath;
     this.settings = settings;
   }
 
   async start() {
-    const child = fork(resolvePackagePath('test/faults/serverMain.ts'), {
-      cwd: resolvePackagePath('../..'),
-      execArgv: ['--import', 'tsx'],
+    const child = fork(this.bundlePath, {
+      execArgv: [],
       stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
       env: {
         ...process.env,

@@ -124,7 +124,9 @@ it('runs a daily job whose time passed while no process was running', async () =
   );
   let runCount = 0;
   const cronPattern = `0 ${(new Date().getUTCHours() + 12) % 24} * * *`;
-  const periodicJobs = [{ name: 'daily', cronPattern, backfillPeriodMs: DAY_MS, runJob: async () => runCount++ }];
+  const periodicJobs = [
+    { name: 'daily', cronPattern, backfillPeriodMs: DAY_MS, runJob: async () => runCount++ },
+  ];
 
   const workers = await createRunner(() => {}, { periodicJobs }).startWorkers();
   onTestFinished(() => workers.stop());
