@@ -2,11 +2,13 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton } from './IconButton';
 import { RowLabel, rowStyles } from './RowLabel';
 import { Text } from './Text';
 import { spacing } from './theme';
+
+const BASE_LABEL_WIDTH = 120;
 
 interface StepperProps {
   label: string;
@@ -31,9 +33,10 @@ export function Stepper({
   onChange,
 }: StepperProps): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   return (
     <View role="group" aria-label={label} style={[rowStyles.row, styles.stepper]}>
-      <View style={styles.label}>
+      <View style={[styles.label, { flexBasis: BASE_LABEL_WIDTH * fontScale }]}>
         <RowLabel label={label} description={description} />
       </View>
       <View style={styles.controls}>
@@ -62,7 +65,7 @@ export function Stepper({
 const styles = StyleSheet.create({
   // With a large font, the controls wrap below the label.
   stepper: { flexWrap: 'wrap', alignContent: 'center', rowGap: 0 },
-  label: { flexDirection: 'row', flexGrow: 1, flexBasis: '45%' },
+  label: { flexDirection: 'row', flexGrow: 1, flexShrink: 1 },
   controls: {
     flexDirection: 'row',
     alignItems: 'center',
