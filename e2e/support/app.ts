@@ -57,10 +57,17 @@ export async function waitUntilStored(page, text) {
   await expect.poll(() => readDeviceStorage(page)).toContain(text);
 }
 
-export async function expectNoSeriousAxeViolations(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  const descriptions = violations
+export async function listSeriousAxeViolations(page) {
+  // Legacy mode runs in page itself; the default opens another page for each analysis.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
-  expect(descriptions).toEqual([]);
+}
+
+export async function expectNoSeriousAxeViolations(page) {
+  expect(await listSeriousAxeViolations(page)).toEqual([]);
 }
