@@ -11,19 +11,22 @@ const INITIAL_SERVER_TIME = '2027-01-11T15:00:00Z';
 
 // The tests of a worker share one database, so each creates its own users, city and rooms.
 export const test = baseTest.extend({
+  hasDemoData: [false, { option: true, scope: 'worker' }],
   workerServer: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
-    async ({}, provideFixture) => {
+    async ({ hasDemoData }, provideFixture) => {
       const [testDatabase, smtpServer, port] = await Promise.all([
         createTestDatabase(),
         startSmtpServer(),
         findFreePort(),
       ]);
       const browserAppServer = await startBrowserAppServer(`http://127.0.0.1:${port}`);
-      const server = await startServerProcess(testDatabase, smtpServer, {
+      const environment = {
         PORT: port,
         BROWSER_APP_URL: browserAppServer.url,
         TZ: 'Pacific/Auckland',
+      };
+      const server = await startServerProcess(testDatabase, smtpServer, environment, {
+        hasDemoData,
       });
       await provideFixture({ ...server, browserAppUrl: browserAppServer.url });
       await server.close();
@@ -31,8 +34,9 @@ export const test = baseTest.extend({
     },
     { scope: 'worker' },
   ],
-  server: async ({ workerServer }, provideFixture) => {
-    await workerServer.clock.setCurrentTime(INITIAL_SERVER_TIME);
+  server: async ({ workerServer, hasDemoData }, provideFixture) => {
+    // The demo data is relative to the system time.
+    if (!hasDemoData) await workerServer.clock.setCurrentTime(INITIAL_SERVER_TIME);
     await provideFixture(workerServer);
   },
   baseURL: ({ server }, provideFixture) => provideFixture(server.browserAppUrl),

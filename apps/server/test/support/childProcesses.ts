@@ -41,9 +41,14 @@ export function runBackoffice(testDatabase, ...commandArguments) {
 }
 
 /** Starts the dev entry point, with its workers, and resolves once it has bound its port. */
-export async function startServerProcess(testDatabase, smtpServer, environment = {}) {
+export async function startServerProcess(
+  testDatabase,
+  smtpServer,
+  environment = {},
+  { hasDemoData = false } = {},
+) {
   // A catalog that is not empty prevents the demo seed.
-  await createTestVenue(testDatabase);
+  if (!hasDemoData) await createTestVenue(testDatabase);
   const port = environment.PORT ?? (await findFreePort());
   const url = `http://127.0.0.1:${port}`;
   const child = spawn(
