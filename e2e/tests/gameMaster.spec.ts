@@ -128,7 +128,8 @@ test('acceptance 11: a finish photo completes the booking, prompts a review and 
   await signIn(page, user, '/notifications');
   await expect(page.getByRole('button', { name: /How was/ })).toHaveCount(1);
   await page.goto(`/bookings/${booking.id}`);
-  await expect(page.getByRole('img', { name: /photo/i })).toHaveJSProperty('naturalWidth', 300);
+  const photo = page.getByRole('img', { name: 'Your finish photo' }).locator('img');
+  await expect(photo).toHaveJSProperty('naturalWidth', 300);
 });
 
 test('explains a denied camera, and shows each refusal of a scanned image file', async ({
