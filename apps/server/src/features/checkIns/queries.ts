@@ -34,8 +34,8 @@ const SELECT_BOOKINGS_SQL = sql.raw(`
     ${buildUserNameSql('bookings.user_id')} AS booker_name, rooms.photo_hashes,
     json_build_object('id', rooms.id, 'name', rooms.name, 'type', rooms.type, 'durationMin',
       (extract(epoch FROM bookings.ends_at - bookings.starts_at) / 60)::integer) AS room,
-    json_build_object('id', venues.id, 'name', venues.name, 'timeZone', venues.time_zone) AS venue
-  FROM bookings ${ROOM_AND_VENUE_JOINS_SQL}`);
+    json_build_object('id', venues.id, 'name', venues.name, 'timeZone', venues.time_zone) AS venue`);
+const FROM_BOOKINGS_SQL = sql.raw(`FROM bookings ${ROOM_AND_VENUE_JOINS_SQL}`);
 
 /** A condition over `bookings` and `venues`: the booking starts in the venue day of currentTime. */
 function buildStartsTodaySql(currentTime: Date): RawBuilder<boolean> {
@@ -55,12 +55,15 @@ export async function listTodayBookings(
   venueIds: string[],
   { cursor, limit }: PageQuery,
 ): Promise<Page<GameMasterBooking>> {
-  // A default such as -infinity would replace the day's start as the lower bound of the index scan.
-  const [startsAt, id] = decodeCursor(cursor, cursorSchema) ?? [null, null];
+  const [startsAt, id] = decodeCursor(cursor, cursorSchema) ?? ['-infinity', null];
+  // OFFSET 0 makes the day's bounds index conditions; in a join they filter all the room's bookings.
   const { rows } = await sql<BookingRow>`${SELECT_BOOKINGS_SQL}
+    FROM venues JOIN rooms ON rooms.venue_id = venues.id, LATERAL (
+      SELECT * FROM bookings
+      WHERE room_id = rooms.id AND ${buildStartsTodaySql(clock.getCurrentTime())} OFFSET 0
+    ) AS bookings
     WHERE venues.id = ANY(${venueIds}) AND bookings.status = ANY(${PAID_BOOKING_STATUSES})
-      AND ${buildStartsTodaySql(clock.getCurrentTime())}
-      AND (${id}::uuid IS NULL OR (bookings.starts_at, bookings.id) > (${startsAt}, ${id}))
+      AND (bookings.starts_at, bookings.id) > (${startsAt}, ${id})
     ORDER BY bookings.starts_at, bookings.id LIMIT ${limit + 1}`.execute(database);
   return createPage(
     rows,
@@ -77,7 +80,7 @@ export async function findVenueBooking(
   venueIds: string[],
   bookingId: string,
 ): Promise<GameMasterBooking | undefined> {
-  const { rows } = await sql<BookingRow>`${SELECT_BOOKINGS_SQL}
+  const { rows } = await sql<BookingRow>`${SELECT_BOOKINGS_SQL} ${FROM_BOOKINGS_SQL}
     WHERE venues.id = ANY(${venueIds}) AND bookings.id = ${bookingId}`.execute(database);
   return rows[0] && convertRow(publicUrl, rows[0]);
 }
@@ -87,7 +90,7 @@ export async function isBookingToday(
   bookingId: string,
   currentTime: Date,
 ): Promise<boolean> {
-  const { rows } = await sql`SELECT FROM bookings ${sql.raw(ROOM_AND_VENUE_JOINS_SQL)}
+  const { rows } = await sql`SELECT ${FROM_BOOKINGS_SQL}
     WHERE bookings.id = ${bookingId} AND ${buildStartsTodaySql(currentTime)}`.execute(database);
   return rows.length > 0;
 }

@@ -73,12 +73,13 @@ export const GROUP_COLUMNS_SQL = `${COMMON_COLUMNS_SQL},
       'userName', ${buildUserNameSql('coalesce(shares.user_id, claims.user_id)')},
       'paidAt', ${buildIsoInstantSql('shares.paid_at')},
       'claimedUntil', ${buildIsoInstantSql('claims.expires_at')},
-      'claimBalanceUsedCents', coalesce(-debits.amount_cents, 0)) ORDER BY shares.share_index)
+      'claimBalanceUsedCents', coalesce((SELECT -amount_cents FROM balance_entries
+        WHERE source_type = 'share_claim' AND source_id = claims.id), 0)) ORDER BY shares.share_index)
     FROM shares
-    LEFT JOIN share_claims claims
-      ON claims.share_id = shares.id AND claims.status = 'active' AND claims.expires_at > $3
-    LEFT JOIN balance_entries debits
-      ON debits.source_type = 'share_claim' AND debits.source_id = claims.id
+    -- OFFSET 0 keeps this an index probe per share; as a join it can scan every active claim.
+    LEFT JOIN LATERAL (
+      SELECT * FROM share_claims WHERE share_id = shares.id AND status IN ('active', 'paid') OFFSET 0
+    ) AS claims ON claims.status = 'active' AND claims.expires_at > $3
     WHERE shares.group_id = booking_groups.id) AS shares`;
 
 export const GROUP_TABLES_SQL = `booking_groups
