@@ -2,21 +2,26 @@ import DataLoader from 'dataloader';
 import type { Database } from './connection';
 import { definePreparedQuery } from './preparedQuery';
 
-/** Larger bursts are divided among the pool's connections. */
-const MAX_BATCH_SIZE = 16;
+/** A statement runs on one core, so larger bursts are divided among the pool's connections. */
+const DEFAULT_MAX_BATCH_SIZE = 16;
 
-/** Evaluates selectSql once for each index of the parameter arrays. */
+export type BatchedQuery<ParameterList extends unknown[], Row> = (
+  database: Database,
+  ...parameters: ParameterList
+) => Promise<Row[]>;
+
+/** Evaluates selectSql once per index of the parameter arrays; a nested loop keeps its row order. */
 function buildBatchSql(parameterTypes: string[], selectSql: string): string {
   // A subquery hides an array's length from the planner, which then keeps the generic plan.
   const arraysSql = parameterTypes.map((sqlType, index) => `(SELECT $${index + 1}::${sqlType}[])`);
   const columnNames = parameterTypes.map((_sqlType, index) => `parameter_${index + 1}`);
   return `SELECT call_number, result.*
     FROM unnest(${arraysSql.join()}) WITH ORDINALITY AS calls (${columnNames.join()}, call_number),
-      LATERAL (${selectSql.replace(/\$(?=\d)/g, 'calls.parameter_')} LIMIT 1) AS result`;
+      LATERAL (${selectSql.replace(/\$(?=\d)/g, 'calls.parameter_')} OFFSET 0) AS result`;
 }
 
 /**
- * Defines a lock-free SELECT of at most one row. Outside a transaction, the calls of one event loop
+ * Defines a prepared, lock-free SELECT. Outside a transaction, the calls of one event loop
  * iteration share one statement, so parameters must be validated: one error rejects every call.
  * Nothing is cached, and the statement starts after the last of its calls, so no result is stale.
  */
@@ -24,31 +29,34 @@ export function defineBatchedQuery<ParameterList extends unknown[], Row>(
   name: string,
   parameterTypes: string[] & { length: ParameterList['length'] },
   selectSql: string,
-): (database: Database, ...parameters: ParameterList) => Promise<Row | undefined> {
+  maxBatchSize = DEFAULT_MAX_BATCH_SIZE,
+): BatchedQuery<ParameterList, Row> {
   const selectRows = definePreparedQuery<ParameterList, Row>(name, selectSql);
   const selectBatch = definePreparedQuery<unknown[][], Row & { callNumber: number }>(
     `${name}_batch`,
     buildBatchSql(parameterTypes, selectSql),
   );
-  const loaders = new WeakMap<Database, DataLoader<ParameterList, Row | undefined>>();
+  const loaders = new WeakMap<Database, DataLoader<ParameterList, Row[]>>();
 
-  function createLoader(database: Database): DataLoader<ParameterList, Row | undefined> {
-    const loader = new DataLoader<ParameterList, Row | undefined>(
+  function createLoader(database: Database): DataLoader<ParameterList, Row[]> {
+    const loader = new DataLoader<ParameterList, Row[]>(
       async (calls) => {
         const parameterArrays = parameterTypes.map((_sqlType, index) =>
           calls.map((call) => call[index]),
         );
         const rows = await selectBatch(database, ...parameterArrays);
-        return calls.map((_call, index) => rows.find(({ callNumber }) => callNumber === index + 1));
+        return calls.map((_call, index) =>
+          rows.filter(({ callNumber }) => callNumber === index + 1),
+        );
       },
-      { cache: false, maxBatchSize: MAX_BATCH_SIZE, batchScheduleFn: setImmediate },
+      { cache: false, maxBatchSize, batchScheduleFn: setImmediate },
     );
     loaders.set(database, loader);
     return loader;
   }
 
-  return async (database, ...parameters) =>
+  return (database, ...parameters) =>
     database.isTransaction
-      ? (await selectRows(database, ...parameters))[0]
+      ? selectRows(database, ...parameters)
       : (loaders.get(database) ?? createLoader(database)).load(parameters);
 }

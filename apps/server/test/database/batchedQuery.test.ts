@@ -25,18 +25,18 @@ describe('defineBatchedQuery', () => {
     const rows = await Promise.all(
       indexes.map((index) => selectPoints(database, ['a', '"{b},\\', 'missing'][index % 3], index)),
     );
-    expect(rows.map((row) => row?.product)).toEqual(
+    expect(rows.map(([row]) => row?.product)).toEqual(
       indexes.map((index) => [2 * index, 3 * index, undefined][index % 3]),
     );
-    expect(new Set(rows.flatMap((row) => row?.statementId ?? [])).size).toBe(4);
+    expect(new Set(rows.flat().map((row) => row.statementId)).size).toBe(4);
   });
 
   it('reads the latest committed row, and in a transaction its uncommitted one', async () => {
     await database.transaction().execute(async (transaction) => {
       await transaction.insertInto('rateLimits').values({ key: 'c', points: 5 }).execute();
-      expect((await selectPoints(transaction, 'c', 1)).product).toBe(5);
-      expect(await selectPoints(database, 'c', 1)).toBeUndefined();
+      expect((await selectPoints(transaction, 'c', 1))[0].product).toBe(5);
+      expect(await selectPoints(database, 'c', 1)).toEqual([]);
     });
-    expect((await selectPoints(database, 'c', 1)).product).toBe(5);
+    expect((await selectPoints(database, 'c', 1))[0].product).toBe(5);
   });
 });

@@ -66,7 +66,7 @@ export async function getCheckoutState(
   userId: string,
   currentTime: Date,
 ): Promise<CheckoutState> {
-  const state = await selectCheckoutState(database, slotId, userId, currentTime);
+  const [state] = await selectCheckoutState(database, slotId, userId, currentTime);
   if (!state) throw createNotFoundError('slotId', slotId);
   return state;
 }

@@ -56,7 +56,7 @@ export async function listSlots(
   roomId: string,
   date: string,
 ): Promise<string> {
-  const row = await selectSlotList(database, roomId, date, clock.getCurrentTime());
+  const [row] = await selectSlotList(database, roomId, date, clock.getCurrentTime());
   if (!row) throw createNotFoundError('room', roomId);
   return `{"items":${row.itemsJson},"nextCursor":null}`;
 }

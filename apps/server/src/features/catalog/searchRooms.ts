@@ -1,7 +1,6 @@
-import { createHash } from 'node:crypto';
 import { BOOKING_HORIZON_DAYS, idSchema, type RoomSearchQuery } from '@escape-room/contract';
 import * as z from 'zod';
-import { definePreparedQuery } from '../../database/preparedQuery';
+import { defineBatchedQuery, type BatchedQuery } from '../../database/batchedQuery';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/ApiError';
 import { createPage, decodeCursor } from '../../http/pagination';
@@ -12,6 +11,7 @@ import { roundDegrees } from './roundDegrees';
 import { buildLocalDateSql, buildSlotOnDateSql, buildSlotOpenSql } from './slotAvailability';
 
 const NEXT_SLOT_COUNT = 3;
+const MAX_SEARCH_BATCH_SIZE = 4;
 const EARTH_DIAMETER_KM = 12_742;
 
 const cursorSchema = z.tuple([z.number(), idSchema]);
@@ -132,7 +132,10 @@ function buildSearchSql(
         );
   const { sortValueSql, direction, distanceSql } = sortOrder;
   const roomsSql = matchIds
-    ? buildSortedRoomsSql(sortOrder, bindParameter(matchIds, 'uuid[]'))
+    ? buildSortedRoomsSql(
+        sortOrder,
+        `string_to_array(${bindParameter(matchIds.join(), 'text')}, ',')::uuid[]`,
+      )
     : sortOrder.roomsSql;
 
   const roomConditions = ['rooms.active'];
@@ -193,6 +196,21 @@ function buildSearchSql(
     LIMIT ${bindParameter(limit + 1, 'integer')}`;
 }
 
+const searchQueriesByText = new Map<string, BatchedQuery<unknown[], SearchRow>>();
+
+function getSearchQuery(
+  text: string,
+  parameterTypes: string[],
+): BatchedQuery<unknown[], SearchRow> {
+  let query = searchQueriesByText.get(text);
+  if (!query) {
+    const name = `search_rooms_${searchQueriesByText.size}`;
+    query = defineBatchedQuery(name, parameterTypes, text, MAX_SEARCH_BATCH_SIZE);
+    searchQueriesByText.set(text, query);
+  }
+  return query;
+}
+
 /** Returns a page of RoomSearchResult as JSON text. */
 export async function searchRooms(
   { database, config, clock }: Dependencies<'database' | 'config' | 'clock'>,
@@ -210,15 +228,15 @@ export async function searchRooms(
     playerId: excludePlayed ? callerId : undefined,
   };
   const parameters: unknown[] = [];
+  const parameterTypes: string[] = [];
   // A subquery hides the value from the planner. No custom plan then looks cheaper than the
   // generic one, so PostgreSQL stops planning each execution, which costs more than running it.
-  const bindParameter: BindParameter = (value, sqlType) =>
-    `(SELECT $${parameters.push(value)}::${sqlType})`;
+  const bindParameter: BindParameter = (value, sqlType) => {
+    parameterTypes.push(sqlType);
+    return `(SELECT $${parameters.push(value)}::${sqlType})`;
+  };
   const text = buildSearchSql(criteria, config.publicUrl, clock.getCurrentTime(), bindParameter);
-  const selectRows = definePreparedQuery<unknown[], SearchRow>(
-    `search_rooms_${createHash('sha256').update(text).digest('base64url')}`,
-    text,
-  );
+  const selectRows = getSearchQuery(text, parameterTypes);
   const { items, nextCursor } = createPage(
     await selectRows(database, ...parameters),
     query.limit,

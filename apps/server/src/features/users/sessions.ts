@@ -49,7 +49,7 @@ async function authenticateSession(
   deviceLanguage: Language | null,
 ): Promise<Caller | null> {
   const currentTime = clock.getCurrentTime();
-  const session = await selectSession(
+  const [session] = await selectSession(
     database,
     sessionId,
     addMilliseconds(currentTime, -SESSION_IDLE_TIMEOUT_MS),
