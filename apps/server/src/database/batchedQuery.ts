@@ -10,6 +10,23 @@ export type BatchedQuery<ParameterList extends unknown[], Row> = (
   ...parameters: ParameterList
 ) => Promise<Row[]>;
 
+/** Passes the inputs of one event loop iteration to executeBatch, which returns an output for each. */
+export function batchCalls<Input, Output>(
+  executeBatch: (database: Database, inputs: readonly Input[]) => Promise<Output[]>,
+  maxBatchSize = DEFAULT_MAX_BATCH_SIZE,
+): (database: Database, input: Input) => Promise<Output> {
+  const loaders = new WeakMap<Database, DataLoader<Input, Output>>();
+  return (database, input) => {
+    let loader = loaders.get(database);
+    if (!loader) {
+      const options = { cache: false, maxBatchSize, batchScheduleFn: setImmediate };
+      loader = new DataLoader<Input, Output>((inputs) => executeBatch(database, inputs), options);
+      loaders.set(database, loader);
+    }
+    return loader.load(input);
+  };
+}
+
 /** Evaluates selectSql once per index of the parameter arrays; a nested loop keeps its row order. */
 function buildBatchSql(parameterTypes: string[], selectSql: string): string {
   // A subquery hides an array's length from the planner, which then keeps the generic plan.
@@ -29,34 +46,22 @@ export function defineBatchedQuery<ParameterList extends unknown[], Row>(
   name: string,
   parameterTypes: string[] & { length: ParameterList['length'] },
   selectSql: string,
-  maxBatchSize = DEFAULT_MAX_BATCH_SIZE,
+  maxBatchSize?: number,
 ): BatchedQuery<ParameterList, Row> {
   const selectRows = definePreparedQuery<ParameterList, Row>(name, selectSql);
   const selectBatch = definePreparedQuery<unknown[][], Row & { callNumber: number }>(
     `${name}_batch`,
     buildBatchSql(parameterTypes, selectSql),
   );
-  const loaders = new WeakMap<Database, DataLoader<ParameterList, Row[]>>();
-
-  function createLoader(database: Database): DataLoader<ParameterList, Row[]> {
-    const loader = new DataLoader<ParameterList, Row[]>(
-      async (calls) => {
-        const parameterArrays = parameterTypes.map((_sqlType, index) =>
-          calls.map((call) => call[index]),
-        );
-        const rows = await selectBatch(database, ...parameterArrays);
-        return calls.map((_call, index) =>
-          rows.filter(({ callNumber }) => callNumber === index + 1),
-        );
-      },
-      { cache: false, maxBatchSize, batchScheduleFn: setImmediate },
+  const selectInBatch = batchCalls<ParameterList, Row[]>(async (database, calls) => {
+    const parameterArrays = parameterTypes.map((_sqlType, index) =>
+      calls.map((call) => call[index]),
     );
-    loaders.set(database, loader);
-    return loader;
-  }
-
+    const rows = await selectBatch(database, ...parameterArrays);
+    return calls.map((_call, index) => rows.filter(({ callNumber }) => callNumber === index + 1));
+  }, maxBatchSize);
   return (database, ...parameters) =>
     database.isTransaction
       ? selectRows(database, ...parameters)
-      : (loaders.get(database) ?? createLoader(database)).load(parameters);
+      : selectInBatch(database, parameters);
 }

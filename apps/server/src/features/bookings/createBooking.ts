@@ -15,7 +15,7 @@ import { ConcurrentHoldError, holdSlot } from './holdSlot';
 import { runCheckoutTransaction } from './payments/checkout';
 import type { PaymentDependencies } from './payments/PaymentDependencies';
 import { synchronizeBookingPayments } from './payments/synchronizePayment';
-import { readBooking, type ReadParameters } from './queries';
+import { convertBookingRow, readBooking, type ReadParameters } from './queries';
 
 interface BookingResponse {
   booking: Booking;
@@ -55,7 +55,7 @@ export async function createBooking(
   }
   await synchronizeBookingPayments(dependencies, listAffectedBookingIds(state));
 
-  const readParameters: ReadParameters = [config.publicUrl, userId, currentTime];
+  const readParameters: ReadParameters<string> = [config.publicUrl, userId, currentTime];
   let startedBookingId: string | undefined;
   let isCommitted = false;
   try {
@@ -63,18 +63,19 @@ export async function createBooking(
       dependencies,
       idempotentRequest,
       async (transaction) => {
-        const { booking, attempt } = await holdSlot(
+        const { booking, attempt, row } = await holdSlot(
           transaction,
-          userId,
+          readParameters,
           request,
           state,
           minimumChargeCents,
-          currentTime,
         );
         startedBookingId = booking.id;
         return {
           attempt,
-          booking: await readBooking(transaction, readParameters, booking.id),
+          booking: row
+            ? convertBookingRow(row)
+            : await readBooking(transaction, readParameters, booking.id),
           group: booking.groupId
             ? await readGroup(transaction, readParameters, booking.groupId)
             : null,

@@ -1,4 +1,4 @@
-import type { BookingRequest, PaymentSplit } from '@escape-room/contract';
+import type { BookingRequest } from '@escape-room/contract';
 import type { Transaction } from '../../database/connection';
 import { postBalanceEntry } from '../ledger/postBalanceEntry';
 import { checkBookingRequest } from './checkBookingRequest';
@@ -7,15 +7,10 @@ import { confirmBooking } from './confirmBooking';
 import { expireLockedBooking } from './expireHolds';
 import { createGroup } from './groups/createGroup';
 import { startSharePayment } from './groups/startSharePayment';
-import { insertBooking } from './insertBooking';
+import { insertBooking, type StartedBooking } from './insertBooking';
 import { lockBookings, lockRoom, lockRoomAndUser, type LockedBooking } from './lockBookings';
-import { insertPaymentAttempt, type PaymentAttempt } from './payments/checkout';
 import { startNextAttempt } from './payments/retryPayment';
-
-interface StartedBooking {
-  booking: LockedBooking;
-  attempt: PaymentAttempt | null;
-}
+import type { ReadParameters } from './queries';
 
 /** The same account took the slot after the read-only check, so that booking is not locked. */
 export class ConcurrentHoldError extends Error {}
@@ -34,41 +29,15 @@ async function lockCheckout(
   return lockBookings(transaction, bookingIds, [userId]);
 }
 
-async function startFullPayment(
-  transaction: Transaction,
-  booking: LockedBooking,
-  { balanceUsedCents, chargeCents }: PaymentSplit,
-  currentTime: Date,
-): Promise<PaymentAttempt | null> {
-  const { id, userId } = booking;
-  if (balanceUsedCents > 0) {
-    await postBalanceEntry(
-      transaction,
-      {
-        userId,
-        amountCents: -balanceUsedCents,
-        sourceType: 'booking',
-        sourceId: id,
-        bookingId: id,
-      },
-      currentTime,
-    );
-  }
-  if (chargeCents > 0)
-    return insertPaymentAttempt(transaction, booking, null, chargeCents, currentTime);
-  await confirmBooking(transaction, booking, currentTime);
-  return null;
-}
-
 /** The transaction of createBooking. unlockedState only names the rows to lock. */
 export async function holdSlot(
   transaction: Transaction,
-  userId: string,
+  readParameters: ReadParameters<string>,
   request: BookingRequest,
   unlockedState: CheckoutState,
   minimumChargeCents: number,
-  currentTime: Date,
 ): Promise<StartedBooking> {
+  const [, userId, currentTime] = readParameters;
   const lockedBookings = await lockCheckout(transaction, userId, unlockedState);
   for (const booking of lockedBookings)
     await expireLockedBooking(transaction, booking, currentTime);
@@ -84,10 +53,31 @@ export async function holdSlot(
   const state = await getCheckoutState(transaction, request.slotId, userId, currentTime);
   if (state.heldBookingId) throw new ConcurrentHoldError();
   const split = checkBookingRequest(request, state, minimumChargeCents, currentTime);
-  const booking = await insertBooking(transaction, userId, request, state, currentTime);
-  if (!request.shareCount) {
-    return { booking, attempt: await startFullPayment(transaction, booking, split, currentTime) };
+  if (request.shareCount) {
+    const { booking } = await insertBooking(transaction, readParameters, request, state, 0);
+    booking.groupId = await createGroup(transaction, booking, request.shareCount, currentTime);
+    return { booking, attempt: await startSharePayment(transaction, booking, payer, currentTime) };
   }
-  booking.groupId = await createGroup(transaction, booking, request.shareCount, currentTime);
-  return { booking, attempt: await startSharePayment(transaction, booking, payer, currentTime) };
+
+  const { booking, attempt, row } = await insertBooking(
+    transaction,
+    readParameters,
+    request,
+    state,
+    split.chargeCents,
+  );
+  if (split.balanceUsedCents === 0) return { booking, attempt, row };
+  await postBalanceEntry(
+    transaction,
+    {
+      userId,
+      amountCents: -split.balanceUsedCents,
+      sourceType: 'booking',
+      sourceId: booking.id,
+      bookingId: booking.id,
+    },
+    currentTime,
+  );
+  if (!attempt) await confirmBooking(transaction, booking, currentTime);
+  return { booking, attempt };
 }

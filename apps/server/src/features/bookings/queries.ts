@@ -17,7 +17,11 @@ import { formatQrPayload } from './ticketCredentials';
 import { getTicketStoragePrefix } from './tickets/storagePrefix';
 
 /** $1, $2 and $3 of every query that returns a booking or a group. */
-export type ReadParameters = [publicUrl: string, callerId: string | null, currentTime: Date];
+export type ReadParameters<CallerId = string | null> = [
+  publicUrl: string,
+  callerId: CallerId,
+  currentTime: Date,
+];
 
 type InstantField = 'startsAt' | 'endsAt' | 'holdUntil' | 'createdAt';
 type DerivedField = 'balanceUsedCents' | 'cancellationDeadline' | 'payers' | 'pdfKey' | 'qrPayload';

@@ -8,6 +8,7 @@ import type { Checkout } from '../../../services/PaymentProvider';
 import type { ShareClaim } from '../groups/shareClaims';
 import type { LockedBooking } from '../lockBookings';
 import type { PaymentDependencies } from './PaymentDependencies';
+import { saveCheckout } from './saveCheckout';
 
 /** A payment that has no provider checkout yet. It is stored as JSON with the idempotency key. */
 export interface PaymentAttempt {
@@ -17,6 +18,9 @@ export interface PaymentAttempt {
 }
 
 const CHECKOUT_TIMEOUT_MS = 8 * SECOND_MS;
+
+export const INSERT_PAYMENT_SQL = `INSERT INTO payments
+  (id, user_id, booking_id, share_id, amount_cents, created_at, next_reconciliation_at)`;
 
 const insertPayment = definePreparedQuery<
   [
@@ -28,48 +32,26 @@ const insertPayment = definePreparedQuery<
     currentTime: Date,
   ],
   never
->(
-  'insert_payment',
-  `INSERT INTO payments
-     (id, user_id, booking_id, share_id, amount_cents, created_at, next_reconciliation_at)
-   VALUES ($1, $2, $3, $4, $5, $6, $6)`,
-);
+>('insert_payment', `${INSERT_PAYMENT_SQL} VALUES ($1, $2, $3, $4, $5, $6, $6)`);
 
 const selectCheckout = definePreparedQuery<[paymentId: string], Checkout>(
   'select_checkout',
   'SELECT provider_ref, checkout_url FROM payments WHERE id = $1 AND checkout_url IS NOT NULL',
 );
 
-/** The first checkout is kept, so concurrent requests with one key return the same URL. */
-const saveCheckout = definePreparedQuery<
-  [paymentId: string, providerRef: string, checkoutUrl: string],
-  Checkout
->(
-  'save_checkout',
-  `UPDATE payments
-   SET provider_ref = coalesce(provider_ref, $2), checkout_url = coalesce(checkout_url, $3)
-   WHERE id = $1 RETURNING provider_ref, checkout_url`,
-);
-
 /** The payer is the owner of claim, or the booker if claim is null. */
-export async function insertPaymentAttempt(
-  transaction: Transaction,
+export function buildPaymentAttempt(
   booking: LockedBooking,
   claim: ShareClaim | null,
   amountCents: number,
-  currentTime: Date,
-): Promise<PaymentAttempt> {
-  const id = randomUUID();
-  const { userId } = claim ?? booking;
-  const shareId = claim?.shareId ?? null;
-  await insertPayment(transaction, id, userId, booking.id, shareId, amountCents, currentTime);
+): PaymentAttempt {
   return {
     payment: {
-      id,
-      userId,
+      id: randomUUID(),
+      userId: (claim ?? booking).userId,
       bookingId: booking.id,
       groupId: booking.groupId,
-      shareId,
+      shareId: claim?.shareId ?? null,
       amountCents,
       status: 'pending',
       providerRef: null,
@@ -79,6 +61,19 @@ export async function insertPaymentAttempt(
     title: booking.roomName,
     expiresAt: (claim?.expiresAt ?? booking.holdUntil).toISOString(),
   };
+}
+
+export async function insertPaymentAttempt(
+  transaction: Transaction,
+  booking: LockedBooking,
+  claim: ShareClaim | null,
+  amountCents: number,
+  currentTime: Date,
+): Promise<PaymentAttempt> {
+  const attempt = buildPaymentAttempt(booking, claim, amountCents);
+  const { id, userId, shareId } = attempt.payment;
+  await insertPayment(transaction, id, userId, booking.id, shareId, amountCents, currentTime);
+  return attempt;
 }
 
 /** Returns undefined if the provider fails; the hold stays, and the payer can retry. */
@@ -97,7 +92,7 @@ async function createCheckout(
     logger.warn({ err: error, paymentId: payment.id }, 'createCheckout failed'),
   );
   if (!checkout) return undefined;
-  return (await saveCheckout(database, payment.id, checkout.providerRef, checkout.checkoutUrl))[0];
+  return saveCheckout(database, { id: payment.id, ...checkout });
 }
 
 /** Commits operation once per idempotency key, and then opens its attempt at the provider. */
