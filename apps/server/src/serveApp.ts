@@ -2,10 +2,10 @@ import { SECOND_MS } from '@escape-room/contract';
 import closeWithGrace from 'close-with-grace';
 import type { App } from './app';
 import type { Dependencies } from './dependencies';
+import { closeUnusedConnectionsOnShutdown } from './http/closeUnusedConnections';
 import { CommandError } from './runCommand';
 
 const SHUTDOWN_TIMEOUT_MS = 25 * SECOND_MS;
-const IDLE_CONNECTION_POLL_INTERVAL_MS = 100;
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM'] as const;
 
 /** Starts the listener and the workers. On a signal, running requests and jobs finish first. */
@@ -15,6 +15,7 @@ export async function serveApp(
   host: string,
   port: number,
 ): Promise<void> {
+  closeUnusedConnectionsOnShutdown(server);
   await server.ready();
   await server.listen({ host, port }).catch((cause: Error) => {
     throw new CommandError(`Cannot listen on HOST ${host} and PORT ${port}: ${cause.message}`, {
@@ -30,8 +31,6 @@ export async function serveApp(
       isShuttingDown = true;
       if (err) logger.fatal({ err }, 'uncaught error');
       logger.info('shutting down');
-      // close() would wait for the keep-alive timeout of each connection that is busy now.
-      setInterval(() => server.server.closeIdleConnections(), IDLE_CONNECTION_POLL_INTERVAL_MS);
       await Promise.allSettled([server.close(), workers.stop()]);
       await pool.end();
     },

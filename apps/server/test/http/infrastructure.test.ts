@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import net from 'node:net';
 import { afterAll, describe, expect, it } from 'vitest';
 import * as z from 'zod';
 import { runIdempotentTransaction } from '../../src/http/idempotency';
@@ -103,6 +105,15 @@ describe('dev entry point', () => {
     expect((await serverProcess.api.post('/dev/jobs/run')).body.currentTime).toMatch(
       /^2030-05-01T12/,
     );
+  });
+
+  it('shuts down while a connection that has sent no request is open', async () => {
+    const serverProcess = await startServerProcess(server, server.smtpServer);
+    const socket = net.connect(new URL(serverProcess.url).port, '127.0.0.1').resume();
+    await once(socket, 'connect');
+    // The server accepts connections in order, so it has accepted socket before this reply.
+    await serverProcess.api.get('/health/live');
+    expect(await serverProcess.close()).toBe(0);
   });
 
   it('refuses a production database', async () => {

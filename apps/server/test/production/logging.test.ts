@@ -15,7 +15,14 @@ const SECRET = 'confidential';
 const smtpServer = new SMTPServer({
   disabledCommands: ['AUTH', 'STARTTLS'],
   disableReverseLookup: true,
-  onRcptTo: ({ address }, _session, callback) => callback(new Error(`5.1.1 ${address} is unknown`)),
+  onRcptTo: ({ address }, _session, callback) =>
+    callback(
+      new Error(
+        address.startsWith('unknown.')
+          ? `5.1.1 ${address} is unknown`
+          : `5.7.1 ${address} is blocked`,
+      ),
+    ),
 });
 await once(smtpServer.listen(0, '127.0.0.1'), 'listening');
 
@@ -81,10 +88,18 @@ it("logs a failed job's SMTP status, not the recipient", async () => {
   await server.jobRunner.drainQueue();
   expect(findRecord('job failed')).toMatchObject({
     jobName: 'send_reset_mail',
-    err: { cause: { code: 'EENVELOPE', command: 'RCPT TO', responseCode: 550, message: '5.1.1' } },
+    err: { cause: { code: 'EENVELOPE', command: 'RCPT TO', responseCode: 550, message: '5.7.1' } },
   });
   const { rows } = await server.pool.query('SELECT last_error FROM graphile_worker.jobs');
   expect(rows).toEqual([{ last_error: 'job send_reset_mail failed' }]);
+});
+
+it("logs a discarded job's SMTP status, not the recipient", async () => {
+  const { email } = await createTestUser(server, { email: `unknown.${SECRET}@example.org` });
+  await server.api.post('/auth/reset', { email });
+  await server.jobRunner.drainQueue();
+  expect(findRecord('job discarded')).toMatchObject({ jobName: 'send_reset_mail' });
+  expect(logLines.join('')).toContain('5.1.1');
 });
 
 it('omits the value that a PostgreSQL message quotes', async () => {

@@ -92,10 +92,11 @@ export async function startServerProcess(
       advanceTime: (durationMs) => updateClock({ advanceSeconds: durationMs / 1000 }),
     },
     getOutput: () => output,
-    /** Stops the process; the database and the SMTP server stay open. */
+    /** Stops the process and returns its exit code; the database and the SMTP server stay open. */
     async close(signal = 'SIGTERM') {
       child.kill(signal);
-      await exitEvent;
+      const [exitCode] = await exitEvent;
+      return exitCode;
     },
   };
 }

@@ -21,16 +21,14 @@ export function registerImportCatalog(program: Command, runWithContext: RunWithC
     )
     .action((directory: string, { dryRun, dateOrder }: { dryRun?: true; dateOrder?: DateOrder }) =>
       runWithContext(async (context) => {
-        const changes = await context.database
-          .transaction()
-          .execute((transaction) =>
-            importCatalog(transaction, context, {
-              directory,
-              dateOrder,
-              isDryRun: dryRun,
-              writeLine: console.error,
-            }),
-          );
+        const changes = await context.database.transaction().execute((transaction) =>
+          importCatalog(transaction, context, {
+            directory,
+            dateOrder,
+            isDryRun: dryRun,
+            writeLine: console.error,
+          }),
+        );
         console.log(formatChanges(changes));
         console.log(dryRun ? 'Dry run: nothing was written.' : 'Import complete.');
       }),
