@@ -79,7 +79,8 @@ describe('/openapi.json', async () => {
         },
       },
     });
-    expect(document.paths['/rooms'].get.security).toEqual([]);
+    expect(document.paths['/cities'].get.security).toEqual([]);
+    expect(document.paths['/rooms'].get.security).toEqual([{}, { session: [] }]);
     expect(document.paths['/rooms'].get.parameters).toContainEqual(
       expect.objectContaining({ name: 'limit', in: 'query', required: false }),
     );

@@ -57,6 +57,12 @@ export const NON_CONTRACT_ROUTES: RouteDescription[] = [
     SIGNED_URL_SECURITY,
   ),
   describeDownload(
+    'downloadCalendarEvent',
+    '/bookings/:id/ticket/:language.ics',
+    'text/calendar',
+    SIGNED_URL_SECURITY,
+  ),
+  describeDownload(
     'downloadFinishPhoto',
     '/bookings/:id/finish-photo',
     'image/jpeg',
