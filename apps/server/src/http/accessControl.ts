@@ -39,8 +39,8 @@ export function registerAccessControl(
     if (access === 'signedUrl') return verifySignedUrl(dependencies, request);
 
     const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    if (access === 'optional' && !token) return;
     request.caller = token ? await authenticateToken(token, findRequestLanguage(request)) : null;
+    if (access === 'optional') return;
     if (!request.caller) {
       throw new ApiError(
         'unauthorized',

@@ -70,6 +70,16 @@ describe('searchText', async () => {
   });
 });
 
+it('treats an invalid token as no session', async () => {
+  const headers = { authorization: 'Bearer invalid' };
+  expect((await server.api.get('/rooms', undefined, headers)).status).toBe(200);
+  expectApiError(
+    await server.api.get('/rooms?excludePlayed=true', undefined, headers),
+    401,
+    'unauthorized',
+  );
+});
+
 it.each([
   ['excludePlayed=true', 401, 'unauthorized'],
   ['excludePlayed=maybe', 400, 'invalid_input'],

@@ -4,7 +4,7 @@ export interface Endpoint {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   path: string;
   summary: string;
-  /** `optional` identifies the caller when a token is sent and is otherwise public. */
+  /** `optional` is public, and identifies the caller if the token of a valid session is sent. */
   access: 'public' | 'optional' | 'user' | 'gameMaster';
   requiresIdempotencyKey?: true;
   params?: z.ZodObject;
