@@ -10,6 +10,8 @@ const decoderMutex = new Mutex();
 
 // Each upload is decoded once, so the libvips operation cache would only retain memory.
 sharp.cache(false);
+// With MALLOC_ARENA_MAX set, the default is a thread, with its own buffers, for each core.
+sharp.concurrency(1);
 
 /** Converts an upload to an upright JPEG without metadata, within maxSidePx on each side. */
 export async function convertPhoto(imageBytes: Buffer, maxSidePx: number): Promise<Buffer> {
