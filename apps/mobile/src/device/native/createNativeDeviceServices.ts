@@ -7,6 +7,7 @@ import type { DeviceServices } from '../DeviceServices';
 import { cameraPermission } from './cameraPermission';
 import { CheckoutView } from './CheckoutView';
 import { createGoogleIdentity } from './createGoogleIdentity';
+import { createInstallationSecureStorage } from './createInstallationSecureStorage';
 import { createPushReceiver } from './createPushReceiver';
 import { fileCache } from './fileCache';
 import { linkOpener } from './linkOpener';
@@ -26,7 +27,7 @@ export function createNativeDeviceServices({
   NetInfo.configure({ reachabilityShouldRun: () => false });
 
   return {
-    secureStorage,
+    secureStorage: createInstallationSecureStorage(secureStorage, AsyncStorage),
     // The default instance excludes its directory from iCloud backups.
     cacheStorage: AsyncStorage,
     networkState: {
