@@ -112,3 +112,21 @@ test("shows the player's totals in Played and the escape rate in Room detail", a
   await expect(page.getByRole('heading', { name: room.name })).toBeVisible();
   await expect(page.getByText(/of teams escape/)).toHaveCount(0);
 });
+
+test('asks before discarding a typed result', async ({ page, server }) => {
+  const { gameMaster } = await createCheckedInGame(server);
+  const minutesField = page.getByRole('textbox', { name: 'Minutes' });
+  await signIn(page, gameMaster, '/game-master');
+  await getButton(page, 'Record result').click();
+  await minutesField.fill('47');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Keep editing').click();
+  await expect(minutesField).toHaveValue('47');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Discard').click();
+
+  await getButton(page, 'Record result').click();
+  await expect(minutesField).toHaveValue('');
+  await getButton(page, 'Close').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});

@@ -7,7 +7,7 @@ import {
 } from '@escape-room/contract';
 import { formatDateTime } from '@escape-room/i18n';
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -16,6 +16,7 @@ import { useSaveGameResult } from '../../api/gameMaster';
 import { getOutcome, splitGameDuration } from '../../components/booking/gameResult';
 import { useLanguage } from '../../i18n/useLanguage';
 import { Button } from '../../ui/Button';
+import { DiscardConfirmation } from '../../ui/DiscardConfirmation';
 import { ErrorBanner } from '../../ui/ErrorBanner';
 import { FieldError } from '../../ui/FieldError';
 import { FormTextField } from '../../ui/FormTextField';
@@ -53,11 +54,15 @@ export function GameResultSheet({
   const language = useLanguage();
   const showToast = useToast();
   const { mutate, isPending, error } = useSaveGameResult();
-  const { control, handleSubmit, getValues, setValue, setFocus } = useForm<
-    z.input<typeof formSchema>,
-    unknown,
-    GameResult
-  >({
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const {
+    control,
+    handleSubmit,
+    getValues,
+    setValue,
+    setFocus,
+    formState: { isDirty },
+  } = useForm<z.input<typeof formSchema>, unknown, GameResult>({
     resolver: zodResolver(formSchema),
     defaultValues: gameResult
       ? { hasEscaped: gameResult.hasEscaped, ...splitGameDuration(gameResult.durationSeconds) }
@@ -76,7 +81,9 @@ export function GameResultSheet({
   }
 
   function handleClose(): void {
-    if (!isPending) onClose();
+    if (isPending) return;
+    if (isDirty) setIsConfirmingDiscard(true);
+    else onClose();
   }
 
   function selectOutcome(hasEscaped: boolean): void {
@@ -85,6 +92,13 @@ export function GameResultSheet({
       setValue('minutes', String(room.durationMin), { shouldValidate: true });
     }
     outcome.field.onChange(hasEscaped);
+  }
+
+  // Only one modal is presented at a time; useForm keeps the values while the sheet is unmounted.
+  if (isConfirmingDiscard) {
+    return (
+      <DiscardConfirmation onConfirm={onClose} onCancel={() => setIsConfirmingDiscard(false)} />
+    );
   }
 
   const footer = (
