@@ -218,3 +218,22 @@ test('blocks Confirm while offline, and closes', async ({ page, context, server 
   await getButton(page, 'Close').click();
   await expect(page.getByRole('dialog')).toBeHidden();
 });
+
+test('opens the booking if the sheet is closed while Confirm is pending', async ({
+  page,
+  server,
+}) => {
+  const { user } = await openCheckout(page, server);
+  const pendingRoutes = [];
+  await page.route(`${server.url}/bookings`, (route) => pendingRoutes.push(route));
+  await getButton(page, /^Confirm/).click();
+  await expect.poll(() => pendingRoutes).toHaveLength(1);
+  await getButton(page, 'Close').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await pendingRoutes[0].continue();
+
+  await expect(getButton(page, /^Finish paying/)).toBeVisible();
+  await expect(page).toHaveURL(`/bookings/${(await listBookings(user))[0].id}`);
+  await expect(getProviderCheckout(page)).toBeHidden();
+});

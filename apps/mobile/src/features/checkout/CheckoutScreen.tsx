@@ -13,6 +13,7 @@ import { useBookingOpener } from '../../components/booking/useBookingOpener';
 import type { MainScreenProps } from '../../navigation/routes';
 import { EmptyState } from '../../ui/EmptyState';
 import { useToast } from '../../ui/Toast';
+import { useErrorToast } from '../../ui/useErrorToast';
 import type { Quote } from './calculateQuote';
 import { CheckoutForm } from './CheckoutForm';
 import { CheckoutSheet, CheckoutSheetContent } from './CheckoutSheet';
@@ -21,6 +22,7 @@ export function CheckoutScreen({ route, navigation }: MainScreenProps<'Checkout'
   const { roomId, slotId, date, players } = route.params;
   const { t } = useTranslation();
   const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const openBooking = useBookingOpener();
   const prepareCheckout = useCheckoutPreparation();
   const roomQuery = useRoomQuery(roomId);
@@ -55,20 +57,23 @@ export function CheckoutScreen({ route, navigation }: MainScreenProps<'Checkout'
       expectedTotalCents: quote.totalCents,
       shareCount: quote.group?.shareCount,
     };
-    creation.mutate(
-      { body },
-      {
-        onSuccess: ({ booking, payment, group }) => {
+    // Unlike the callbacks of mutate, the promise also settles after the sheet has been closed.
+    creation.mutateAsync({ body }).then(
+      ({ booking, payment, group }) => {
+        if (!navigation.isFocused()) {
+          openBooking(booking.id, booking.groupId);
+        } else if (booking.players !== body.players || group?.shareCount !== body.shareCount) {
           // The server returns an existing hold, such as one made on another device, unchanged.
-          if (booking.players !== body.players || group?.shareCount !== body.shareCount) {
-            resumeBooking(booking);
-          } else if (payment) {
-            prepareCheckout(payment, quote.paymentSplit.chargeCents);
-            navigation.replace('PaymentStatus', { paymentId: payment.id });
-          } else {
-            openBooking(booking.id, booking.groupId);
-          }
-        },
+          resumeBooking(booking);
+        } else if (payment) {
+          prepareCheckout(payment, quote.paymentSplit.chargeCents);
+          navigation.replace('PaymentStatus', { paymentId: payment.id });
+        } else {
+          openBooking(booking.id, booking.groupId);
+        }
+      },
+      (error: unknown) => {
+        if (!navigation.isFocused()) showErrorToast(error);
       },
     );
   }

@@ -80,6 +80,8 @@ export function CheckoutSheet({
         topInset={insets.top + spacing.sm}
         enableDynamicSizing={false}
         enablePanDownToClose
+        // Over-drag pads the sheet below the window, so a browser could scroll its header away.
+        overDragResistanceFactor={0}
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
