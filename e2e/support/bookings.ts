@@ -8,6 +8,10 @@ export function getCheckoutPath({ id, room, startsAt }, playerCount = 4) {
   return `/checkout/${room.id}/${id}?date=${date}&players=${playerCount}`;
 }
 
+export function getReschedulePath({ id, room, venue, startsAt }) {
+  return `/bookings/${id}/reschedule/${room.id}?date=${getLocalDate(startsAt, venue.timeZone)}`;
+}
+
 export function getProviderCheckout(page) {
   return page.getByRole('dialog', { name: 'Test checkout' });
 }

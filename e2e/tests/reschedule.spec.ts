@@ -19,6 +19,7 @@ import {
   signIn,
   waitUntilStored,
 } from '../support/app';
+import { getReschedulePath } from '../support/bookings';
 import { expect, test } from '../support/fixtures';
 
 /** A booking on Saturday 16 at 22:30, with open slots that day at 19:00 and today at 20:00. */
@@ -41,6 +42,10 @@ test('moves a booking, replaces its cached PDF and updates its calendar event', 
     parseCalendarEvents(
       String(await downloadFile(page, page.getByRole('link', { name: 'Add to calendar' }))),
     );
+  // Safari's popup blocker refuses a window that opens after a request.
+  await page.addInitScript(() => {
+    window.open = () => null;
+  });
   await signIn(page, user, `/bookings/${booking.id}`);
   await waitUntilStored(page, `ticket-${booking.code}-2027-01-16-2230`);
   expect(await downloadEvents()).toMatchObject([
@@ -77,7 +82,7 @@ test('keeps the time if the target was taken, and warns before a move inside the
   server,
 }) => {
   const { user, booking, targetSlot, todaySlot } = await createMovableBooking(server);
-  await signIn(page, user, `/bookings/${booking.id}/reschedule`);
+  await signIn(page, user, getReschedulePath(booking));
   await getButton(page, '19:00').click();
   await createPendingBooking(server, { slot: targetSlot });
   await getButton(page, 'Move booking').click();
@@ -96,7 +101,7 @@ test('keeps the time if the target was taken, and warns before a move inside the
 
 test('completes a move whose response was lost', async ({ page, server }) => {
   const { user, booking } = await createMovableBooking(server);
-  await signIn(page, user, `/bookings/${booking.id}/reschedule`);
+  await signIn(page, user, getReschedulePath(booking));
   await page.route(`${server.url}/bookings/*/reschedule`, async (route) => {
     await route.fetch();
     await route.abort();
@@ -109,7 +114,7 @@ test('completes a move whose response was lost', async ({ page, server }) => {
 test('offers a member the calendar but no move', async ({ page, server }) => {
   const member = await createTestUser(server);
   const { booking } = await createMovableBooking(server, { members: [member] });
-  await signIn(page, member, `/bookings/${booking.id}/reschedule`);
+  await signIn(page, member, getReschedulePath(booking));
   await expect(page.getByText('Only the organiser can change the time.')).toBeVisible();
   await getButton(page, 'View booking').click();
   await expect(page.getByRole('link', { name: 'Add to calendar' })).toBeVisible();

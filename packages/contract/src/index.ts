@@ -7,6 +7,7 @@ export * from './api/gameMaster';
 export * from './api/groups';
 export * from './api/ledger';
 export * from './api/notifications';
+export * from './api/paymentEndpoints';
 export * from './api/payments';
 export * from './api/primitives';
 export * from './api/reviews';

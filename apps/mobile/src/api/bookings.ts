@@ -21,6 +21,7 @@ import {
   usePagedApiQuery,
   type ApiQueryResult,
   type PagedQueryResult,
+  type QueryOptions,
 } from './useApiQuery';
 
 const { getBooking, listBookings, createBooking, cancelBooking, rescheduleBooking, retryPayment } =
@@ -41,6 +42,10 @@ function getPollingInterval(bookings: readonly Booking[] = []): number | false {
   );
 }
 
+export function storeBooking(queryClient: QueryClient, booking: Booking): void {
+  queryClient.setQueryData(getBookingKey(booking.id), booking);
+}
+
 export function listCachedBookings(queryClient: QueryClient): Booking[] {
   return queryClient
     .getQueriesData<Booking>({ queryKey: getQueryKey(getBooking) })
@@ -48,13 +53,17 @@ export function listCachedBookings(queryClient: QueryClient): Booking[] {
 }
 
 /** Disabled while bookingId is null. */
-export function useBookingQuery(bookingId: string | null): ApiQueryResult<Booking> {
+export function useBookingQuery(
+  bookingId: string | null,
+  options?: QueryOptions<Booking>,
+): ApiQueryResult<Booking> {
   const query = useApiQuery(
     getBooking,
     { params: { id: bookingId ?? '' } },
     {
       enabled: bookingId !== null,
       refetchInterval: ({ state: { data } }) => getPollingInterval(data && [data]),
+      ...options,
     },
   );
   useBookingInvalidation(query.data?.status);
@@ -95,7 +104,7 @@ export function useCreateBooking(): ApiMutationResult<typeof createBooking> {
     // After price_changed, the room has the new price.
     invalidatedEndpoints: [...BOOKING_DEPENDENT_ENDPOINTS, catalogEndpoints.getRoom],
     onSuccess: ({ booking, group }) => {
-      queryClient.setQueryData(getBookingKey(booking.id), booking);
+      storeBooking(queryClient, booking);
       if (group) storeGroup(queryClient, group);
     },
   });
@@ -109,7 +118,7 @@ export function useCancelBooking(): ApiMutationResult<typeof cancelBooking> {
   const queryClient = useQueryClient();
   return useApiMutation(cancelBooking, {
     invalidatedEndpoints: BOOKING_DEPENDENT_ENDPOINTS,
-    onSuccess: (booking) => queryClient.setQueryData(getBookingKey(booking.id), booking),
+    onSuccess: (booking) => storeBooking(queryClient, booking),
   });
 }
 
@@ -117,7 +126,7 @@ export function useRescheduleBooking(): ApiMutationResult<typeof rescheduleBooki
   const queryClient = useQueryClient();
   return useApiMutation(rescheduleBooking, {
     invalidatedEndpoints: BOOKING_DEPENDENT_ENDPOINTS,
-    onSuccess: (booking) => queryClient.setQueryData(getBookingKey(booking.id), booking),
+    onSuccess: (booking) => storeBooking(queryClient, booking),
   });
 }
 

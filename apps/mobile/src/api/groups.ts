@@ -12,7 +12,7 @@ import { getErrorCode } from './ApiError';
 import { BOOKING_DEPENDENT_ENDPOINTS, useBookingInvalidation } from './bookingInvalidation';
 import { getQueryKey } from './queryKeys';
 import { useApiMutation, type ApiMutationResult } from './useApiMutation';
-import { useApiQuery, type ApiQueryResult } from './useApiQuery';
+import { useApiQuery, type ApiQueryResult, type QueryOptions } from './useApiQuery';
 
 const { getGroup, getInvite, listJoinedGroups, joinGroup, payShare, remindMembers } =
   groupEndpoints;
@@ -28,11 +28,18 @@ export function storeGroup(queryClient: QueryClient, group: Group): void {
 }
 
 /** Disabled while groupId is null. */
-export function useGroupQuery(groupId: string | null): ApiQueryResult<Group> {
+export function useGroupQuery(
+  groupId: string | null,
+  options?: QueryOptions<Group>,
+): ApiQueryResult<Group> {
   const query = useApiQuery(
     getGroup,
     { params: { id: groupId ?? '' } },
-    { enabled: groupId !== null, refetchInterval: ({ state }) => getPollingInterval(state.data) },
+    {
+      enabled: groupId !== null,
+      refetchInterval: ({ state }) => getPollingInterval(state.data),
+      ...options,
+    },
   );
   const group = query.data;
   useBookingInvalidation(

@@ -2,6 +2,9 @@ import { paymentEndpoints, SECOND_MS, type Payment } from '@escape-room/contract
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { isClientError } from './ApiError';
+import { storeBooking } from './bookings';
+import type { RequestInput } from './createApiClient';
+import { storeGroup } from './groups';
 import { getQueryKey } from './queryKeys';
 import { useApiQuery, type ApiQueryResult } from './useApiQuery';
 
@@ -13,19 +16,25 @@ export type CheckoutState = 'open' | 'closed' | 'amountChanged';
 // Not a route param: that would be in the URL, and reopen the provider's checkout on a reload.
 const initialCheckoutStates = new Map<string, CheckoutState>();
 
+function createPaymentInput(id: string): RequestInput<typeof paymentEndpoints.getPayment> {
+  return { params: { id }, query: { include: 'game' } };
+}
+
+/** Also stores the payment's booking, or its group if it pays a share. */
 export function usePaymentQuery(paymentId: string, isPolling: boolean): ApiQueryResult<Payment> {
-  return useApiQuery(
-    paymentEndpoints.getPayment,
-    { params: { id: paymentId } },
-    {
-      // A rejection is not final: the payer can try another card in the same checkout.
-      refetchInterval: ({ state: { data, error } }) =>
-        isPolling &&
-        !isClientError(error) &&
-        data?.status !== 'approved' &&
-        PAYMENT_POLLING_INTERVAL_MS,
+  const queryClient = useQueryClient();
+  return useApiQuery(paymentEndpoints.getPayment, createPaymentInput(paymentId), {
+    storeEmbeddedData: ({ booking, group }) => {
+      if (booking) storeBooking(queryClient, booking);
+      if (group) storeGroup(queryClient, group);
     },
-  );
+    // A rejection is not final: the payer can try another card in the same checkout.
+    refetchInterval: ({ state: { data, error } }) =>
+      isPolling &&
+      !isClientError(error) &&
+      data?.status !== 'approved' &&
+      PAYMENT_POLLING_INTERVAL_MS,
+  });
 }
 
 /** Returns the function to call, after the payer's confirmation, before opening PaymentStatus. */
@@ -33,7 +42,10 @@ export function useCheckoutPreparation(): (payment: Payment, expectedChargeCents
   const queryClient = useQueryClient();
   return (payment, expectedChargeCents) => {
     const { id, amountCents } = payment;
-    queryClient.setQueryData(getQueryKey(paymentEndpoints.getPayment, { params: { id } }), payment);
+    queryClient.setQueryData(
+      getQueryKey(paymentEndpoints.getPayment, createPaymentInput(id)),
+      payment,
+    );
     initialCheckoutStates.set(id, amountCents === expectedChargeCents ? 'open' : 'amountChanged');
   };
 }

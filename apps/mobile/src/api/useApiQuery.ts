@@ -1,4 +1,4 @@
-import type { Endpoint, Page } from '@escape-room/contract';
+import { SECOND_MS, type Endpoint, type Page } from '@escape-room/contract';
 import { useIsFocused } from '@react-navigation/native';
 import {
   useInfiniteQuery,
@@ -19,11 +19,17 @@ export type ApiQueryResult<Data> = UseQueryResult<Data, ApiError>;
 export type PagedQueryResult<PageData> = UseInfiniteQueryResult<InfiniteData<PageData>, ApiError>;
 
 type Cursor = string | undefined;
-type QueryOptions<Data> = Omit<UseQueryOptions<Data, ApiError>, 'queryKey' | 'queryFn'>;
+export type QueryOptions<Data> = Omit<UseQueryOptions<Data, ApiError>, 'queryKey' | 'queryFn'> & {
+  /** Writes the resources that response embeds to their own queries. */
+  storeEmbeddedData?: (response: Data) => void;
+};
 type PagedQueryOptions<PageData> = Omit<
   UseInfiniteQueryOptions<PageData, ApiError, InfiniteData<PageData>, QueryKey, Cursor>,
   'queryKey' | 'queryFn' | 'initialPageParam' | 'getNextPageParam'
 >;
+
+/** For a query whose data another response embeds, so that it is not requested right after it. */
+export const EMBEDDED_QUERY_OPTIONS = { staleTime: SECOND_MS };
 
 /**
  * Returns cached data first. It refetches whenever its screen gains focus, and neither polls nor
@@ -32,12 +38,17 @@ type PagedQueryOptions<PageData> = Omit<
 export function useApiQuery<E extends Endpoint>(
   endpoint: E,
   input: RequestInput<E>,
-  options?: QueryOptions<ApiResponse<E>>,
+  { storeEmbeddedData, ...options }: QueryOptions<ApiResponse<E>> = {},
 ): ApiQueryResult<ApiResponse<E>> {
   const apiClient = useApiClient();
   return useQuery({
     queryKey: getQueryKey(endpoint, input),
-    queryFn: () => apiClient.sendUntypedRequest<ApiResponse<E>>(endpoint, input),
+    queryFn: async (context) => {
+      const response = await apiClient.sendUntypedRequest<ApiResponse<E>>(endpoint, input);
+      // The response to a superseded request can arrive after a newer one.
+      if (storeEmbeddedData && !context.signal.aborted) storeEmbeddedData(response);
+      return response;
+    },
     subscribed: useIsFocused(),
     ...options,
   });

@@ -111,7 +111,10 @@ export interface ShareSheet {
 }
 
 export interface LinkOpener {
+  /** Call it synchronously from a press handler: Safari blocks a window that opens later. */
   openUrl(url: string): Promise<void>;
+  /** For a file type that browsers pass to another app. Can be called after a request. */
+  openFileUrl(url: string): Promise<void>;
   openMap(coordinates: Coordinates, label: string): Promise<void>;
   /** Absent in browsers, where a page cannot open the site settings. */
   openSettings?: () => Promise<void>;
@@ -155,6 +158,8 @@ export interface DeviceServices {
   photoStore: PhotoStore;
   fileCache: FileCache;
   PdfViewer: ComponentType<PdfViewerProps>;
+  /** Downloads PdfViewer's code for offline use if fileCache holds a PDF; browsers only. */
+  preloadPdfViewer?: () => Promise<void>;
   shareSheet: ShareSheet;
   linkOpener: LinkOpener;
   checkoutLauncher: CheckoutLauncher;

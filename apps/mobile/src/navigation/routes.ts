@@ -33,7 +33,7 @@ export type MainParamList = {
   PaymentStatus: { paymentId: string };
   BookingDetail: { bookingId: string };
   BookingPdf: { bookingId: string };
-  Reschedule: { bookingId: string };
+  Reschedule: { bookingId: string; roomId: string; date: string };
   WriteReview: { bookingId: string };
   GroupPayment: { groupId: string };
   JoinGroup: { token: string };
@@ -67,7 +67,7 @@ export const MAIN_PATHS: PathConfigMap<MainParamList> = {
   PaymentStatus: { path: 'payments/:paymentId', alias: [getPaymentReturnPath(':paymentId')] },
   BookingDetail: 'bookings/:bookingId',
   BookingPdf: 'bookings/:bookingId/pdf',
-  Reschedule: 'bookings/:bookingId/reschedule',
+  Reschedule: 'bookings/:bookingId/reschedule/:roomId',
   WriteReview: 'bookings/:bookingId/review',
   GroupPayment: 'groups/:groupId',
   JoinGroup: 'join/:token',

@@ -59,6 +59,10 @@ describe('POST /bookings', () => {
     expect(body.booking).toEqual(booking);
     expect(await fetchBooking(user, booking)).toEqual(booking);
     expect((await user.api.get(`/payments/${payment.id}`)).body).toEqual(payment);
+    expect((await user.api.get(`/payments/${payment.id}?include=game`)).body).toEqual({
+      ...payment,
+      booking,
+    });
     expect(group).toBeNull();
     expect(paymentProvider.checkouts.get(payment.id)).toEqual({
       amountCents: 8000,

@@ -26,6 +26,19 @@ it("lists each date with an open slot once, in the venue's time zone, through th
   expect((await server.api.get(`/rooms/${room.id}/open-dates`)).body).toEqual({
     items: ['2027-01-16', '2027-04-11'],
     nextCursor: null,
+    initialDay: {
+      date: '2027-01-16',
+      slots: (await server.api.get(`/rooms/${room.id}/slots?date=2027-01-16`)).body.items,
+    },
+  });
+});
+
+it("returns today's slots as initialDay if no date is open", async () => {
+  const slot = await createTestSlot(server, { startsAt: '2027-01-12T01:30Z' });
+  await insertSlotBooking(server, slot.id);
+  expect((await server.api.get(`/rooms/${slot.roomId}/open-dates`)).body).toMatchObject({
+    items: [],
+    initialDay: { date: '2027-01-11', slots: [{ id: slot.id, status: 'booked' }] },
   });
 });
 

@@ -366,7 +366,7 @@ export const ROUTE_CASES = {
     OWNER_ONLY,
     async (server) => {
       const { user, payment } = await createPendingBooking(server);
-      return { caller: user, params: { id: payment.id } };
+      return { caller: user, params: { id: payment.id }, query: { include: 'game' } };
     },
   ],
   'GET /payment-return/:id': [

@@ -164,7 +164,11 @@ export const catalogEndpoints = {
     summary: 'List the dates on which a room has an open slot, earliest first and unpaged',
     access: 'public',
     params: idParamsSchema,
-    response: createPageSchema(dateSchema),
+    response: createPageSchema(dateSchema).extend({
+      initialDay: z
+        .object({ date: dateSchema, slots: z.array(slotSchema) })
+        .describe('The slots of the first open date, or of today if no date is open'),
+    }),
   }),
   listSlots: defineEndpoint({
     method: 'GET',

@@ -1,6 +1,5 @@
 import * as z from 'zod';
-import { defineEndpoint } from './endpoint';
-import { centsSchema, idParamsSchema, idSchema } from './primitives';
+import { centsSchema, idSchema } from './primitives';
 
 export const paymentSchema = z.object({
   id: idSchema,
@@ -28,14 +27,3 @@ export function getPaymentReturnPath(paymentId: string): string {
 
 /** Set for a payment's return path by the browser app, to which the server then redirects. */
 export const BROWSER_CHECKOUT_COOKIE = 'checkout_client=browser';
-
-export const paymentEndpoints = {
-  getPayment: defineEndpoint({
-    method: 'GET',
-    path: '/payments/:id',
-    summary: 'Get a payment after synchronizing it with the provider',
-    access: 'user',
-    params: idParamsSchema,
-    response: paymentSchema,
-  }),
-};

@@ -1,6 +1,6 @@
 import type { Page, Slot } from '@escape-room/contract';
 import { useOpenDatesQuery, useSlotsQuery } from '../../api/rooms';
-import type { ApiQueryResult } from '../../api/useApiQuery';
+import { EMBEDDED_QUERY_OPTIONS, type ApiQueryResult } from '../../api/useApiQuery';
 import { useBookableDates, type BookableDates } from './useBookableDates';
 
 export interface SlotAvailability {
@@ -29,7 +29,13 @@ export function useSlotAvailability(
   const openDates = openDatesQuery.data?.items.filter((date) => date >= today);
   const selectedDate =
     bookableDates.find((date) => date === requestedDate) ?? openDates?.[0] ?? today;
-  const slotsQuery = useSlotsQuery(roomId, selectedDate);
+  const slotsQuery = useSlotsQuery(
+    roomId,
+    selectedDate,
+    selectedDate === requestedDate
+      ? undefined
+      : { ...EMBEDDED_QUERY_OPTIONS, enabled: !openDatesQuery.isFetching },
+  );
   return {
     bookableDates,
     openDates,

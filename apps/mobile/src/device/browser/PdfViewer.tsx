@@ -1,6 +1,6 @@
 import { type CSSProperties, type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
 import type { PdfViewerProps } from '../DeviceServices';
-import { readCachedBlob } from './fileCache';
+import { fileCache, readCachedBlob } from './fileCache';
 
 /** Over 3 device pixels per dp in the widest layout, so a resize or zoom needs no second render. */
 const PAGE_WIDTH_PX = 1600;
@@ -21,6 +21,12 @@ async function renderCachedPdf(fileName: string): Promise<HTMLCanvasElement[]> {
     readCachedBlob(fileName),
   ]);
   return renderPdfPages(pdf, PAGE_WIDTH_PX);
+}
+
+export async function preloadPdfViewer(): Promise<void> {
+  const hasPdf = (await fileCache.listFileNames()).some((fileName) => fileName.endsWith('.pdf'));
+  // An import that fails offline stays rejected until the page is reloaded.
+  if (hasPdf && navigator.onLine) await import('./renderPdfPages');
 }
 
 export function PdfViewer({ file, accessibilityLabel, onError }: PdfViewerProps): ReactElement {

@@ -6,7 +6,7 @@ import { createGoogleIdentity } from './createGoogleIdentity';
 import { fileCache } from './fileCache';
 import { linkOpener } from './linkOpener';
 import { networkState } from './networkState';
-import { PdfViewer } from './PdfViewer';
+import { PdfViewer, preloadPdfViewer } from './PdfViewer';
 import { photoStore } from './photoStore';
 import { qrScanner } from './qrScanner';
 import { secureStorage } from './secureStorage';
@@ -30,6 +30,7 @@ export function createBrowserDeviceServices({
     photoStore,
     fileCache,
     PdfViewer,
+    preloadPdfViewer,
     shareSheet,
     linkOpener,
     checkoutLauncher: { CheckoutView },

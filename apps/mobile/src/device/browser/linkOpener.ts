@@ -8,5 +8,10 @@ function openUrl(url: string): Promise<void> {
 
 export const linkOpener: LinkOpener = {
   openUrl,
+  openFileUrl(url) {
+    // A navigation that ends in a download leaves the current document loaded.
+    window.location.assign(url);
+    return Promise.resolve();
+  },
   openMap: (coordinates, label) => openUrl(buildMapUrl('browser', coordinates, label)),
 };

@@ -2,11 +2,15 @@
 import {
   getDocument,
   GlobalWorkerOptions,
+  PDFWorker,
   type PDFPageProxy,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import workerUrl from 'pdfjs-dist/legacy/build/pdf.worker.min.mjs?url';
 
 GlobalWorkerOptions.workerSrc = workerUrl;
+
+/** Starts with this module and serves every document, because starting one needs the network. */
+const worker = new PDFWorker();
 
 async function renderPage(page: PDFPageProxy, widthPx: number): Promise<HTMLCanvasElement> {
   const viewport = page.getViewport({ scale: widthPx / page.getViewport({ scale: 1 }).width });
@@ -19,7 +23,7 @@ async function renderPage(page: PDFPageProxy, widthPx: number): Promise<HTMLCanv
 }
 
 export async function renderPdfPages(pdf: Blob, widthPx: number): Promise<HTMLCanvasElement[]> {
-  const loadingTask = getDocument({ data: await pdf.arrayBuffer() });
+  const loadingTask = getDocument({ data: await pdf.arrayBuffer(), worker });
   try {
     const pdfDocument = await loadingTask.promise;
     return await Promise.all(

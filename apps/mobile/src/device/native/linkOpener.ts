@@ -9,6 +9,7 @@ async function openUrl(url: string): Promise<void> {
 
 export const linkOpener: LinkOpener = {
   openUrl,
+  openFileUrl: openUrl,
   // Android rejects a `geo:` URI if no map app is installed.
   openMap: (coordinates, label) =>
     openUrl(buildMapUrl(PLATFORM, coordinates, label)).catch(() =>

@@ -11,6 +11,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useServerTime } from '../../api/serverTime';
+import { useCheckoutOpener } from '../../components/booking/useCheckoutOpener';
 import { formatPlayerRange } from '../../components/formatPlayerRange';
 import { RoomPhoto } from '../../components/RoomPhoto';
 import { RoomPrice } from '../../components/RoomPrice';
@@ -35,6 +36,7 @@ export function RoomCard({ room, players, isFavourite }: RoomCardProps): ReactEl
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useMainNavigation();
+  const openCheckout = useCheckoutOpener();
   const updateFavourite = useSavedRoomUpdater('favourites');
   const currentTime = useServerTime(MINUTE_MS);
   const aspectRatio = usePhotoAspectRatio();
@@ -96,7 +98,7 @@ export function RoomCard({ room, players, isFavourite }: RoomCardProps): ReactEl
             time={formatDateTime(startsAt, venue.timeZone, language, 'time')}
             caption={formatSlotDate(date)}
             accessibilityHint={room.name}
-            onPress={() => navigation.navigate('Checkout', { roomId, slotId, date, players })}
+            onPress={() => openCheckout({ roomId, slotId, date, players })}
           />
         ))}
       </TimeGrid>

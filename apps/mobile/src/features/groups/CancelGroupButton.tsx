@@ -8,8 +8,8 @@ import { useErrorToast } from '../../ui/useErrorToast';
 export function CancelGroupButton({ bookingId }: { bookingId: string }): ReactElement {
   const { t } = useTranslation();
   const showErrorToast = useErrorToast();
-  const { data: booking, refetch } = useBookingQuery(bookingId);
   const [isDialogVisible, setIsDialogVisible] = useState(false);
+  const { data: booking, refetch } = useBookingQuery(bookingId, { enabled: isDialogVisible });
 
   async function handlePress(): Promise<void> {
     // The dialog must list a share that was paid since the last poll.

@@ -13,6 +13,7 @@ import { BookingTerms } from '../../components/booking/BookingTerms';
 import { findUserShare, getGroupStatus } from '../../components/booking/currentStatus';
 import { GamePlaceholder } from '../../components/booking/GamePlaceholder';
 import { GameSummary } from '../../components/booking/GameSummary';
+import { useCheckoutOpener } from '../../components/booking/useCheckoutOpener';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useMainNavigation, type MainScreenProps } from '../../navigation/routes';
@@ -43,6 +44,7 @@ function GroupPayment({
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useMainNavigation();
+  const openCheckout = useCheckoutOpener();
   const userId = useUserId();
   const currentTime = useServerTime();
   const shareInvite = useInviteSharing(group);
@@ -84,7 +86,7 @@ function GroupPayment({
     return (
       <Button
         label={t('groups.bookWithPayAll')}
-        onPress={() => navigation.navigate('Checkout', { roomId: room.id, slotId, date, players })}
+        onPress={() => openCheckout({ roomId: room.id, slotId, date, players })}
       />
     );
   }

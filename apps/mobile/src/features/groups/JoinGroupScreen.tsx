@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { isNotFoundError } from '../../api/ApiError';
 import { useGroupQuery, useInviteQuery, useMembershipQuery } from '../../api/groups';
 import { useServerTime } from '../../api/serverTime';
+import { EMBEDDED_QUERY_OPTIONS } from '../../api/useApiQuery';
 import { BookingTerms } from '../../components/booking/BookingTerms';
 import { GamePlaceholder } from '../../components/booking/GamePlaceholder';
 import { useBookingOpener } from '../../components/booking/useBookingOpener';
@@ -29,7 +30,7 @@ function JoinGroup({ token }: { token: string }): ReactElement {
   const userId = useUserId();
   const currentTime = useServerTime();
   const membershipQuery = useMembershipQuery(token);
-  const groupQuery = useGroupQuery(membershipQuery.data ?? null);
+  const groupQuery = useGroupQuery(membershipQuery.data ?? null, EMBEDDED_QUERY_OPTIONS);
   const group = groupQuery.data;
   const inviteQuery = useInviteQuery(token, !group);
   const invite = group ?? inviteQuery.data;

@@ -7,6 +7,7 @@ import { useBookingQuery } from '../../api/bookings';
 import { useGroupQuery } from '../../api/groups';
 import { useCheckoutState, usePaymentQuery } from '../../api/payments';
 import { useServerTime } from '../../api/serverTime';
+import { EMBEDDED_QUERY_OPTIONS } from '../../api/useApiQuery';
 import { CountdownBadge } from '../../components/booking/CountdownBadge';
 import { findUserShare } from '../../components/booking/currentStatus';
 import { GamePlaceholder } from '../../components/booking/GamePlaceholder';
@@ -45,18 +46,22 @@ function PaymentStatus({ paymentId, hasScreenAppeared }: PaymentStatusProps): Re
   const paymentQuery = usePaymentQuery(paymentId, isPolling);
   const payment = paymentQuery.data;
   // A member cannot read the booking until their share is paid.
-  const bookingQuery = useBookingQuery(payment?.groupId === null ? payment.bookingId : null);
-  const groupQuery = useGroupQuery(payment?.groupId ?? null);
+  const bookingQuery = useBookingQuery(
+    payment?.groupId === null ? payment.bookingId : null,
+    EMBEDDED_QUERY_OPTIONS,
+  );
+  const groupQuery = useGroupQuery(payment?.groupId ?? null, EMBEDDED_QUERY_OPTIONS);
   const gameQuery = payment?.groupId ? groupQuery : bookingQuery;
   const booking = bookingQuery.data;
   const group = groupQuery.data;
+  const hasPaymentResponse = paymentQuery.isSuccess && paymentQuery.isFetchedAfterMount;
   const stage =
     payment &&
     getPaymentStage({
       payment,
       booking,
       // A group restored from storage can predate this payment's claim.
-      group: groupQuery.isFetchedAfterMount ? group : undefined,
+      group: groupQuery.isFetchedAfterMount || hasPaymentResponse ? group : undefined,
       checkoutState,
       isPolling,
       currentTime,
@@ -68,15 +73,8 @@ function PaymentStatus({ paymentId, hasScreenAppeared }: PaymentStatusProps): Re
   const openPaidBooking = useEffectEvent(() => {
     if (payment) openBooking(payment.bookingId, payment.groupId);
   });
-  const refetchGame = useEffectEvent(() => gameQuery.refetch({ cancelRefetch: false }));
   useEffect(() => {
-    if (stage !== 'paid' || !isFocused) return undefined;
-    let isCancelled = false;
-    // Otherwise the next screen would start from the cached, unpaid state.
-    void refetchGame().then(() => isCancelled || openPaidBooking());
-    return () => {
-      isCancelled = true;
-    };
+    if (stage === 'paid' && isFocused) openPaidBooking();
   }, [stage, isFocused]);
 
   function checkPayment(): Promise<unknown> {

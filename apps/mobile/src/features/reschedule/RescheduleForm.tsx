@@ -1,12 +1,12 @@
 import { canRescheduleBooking, type Booking, type Slot } from '@escape-room/contract';
-import { formatDateTime, getLocalDate } from '@escape-room/i18n';
+import { formatDateTime } from '@escape-room/i18n';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServerTime } from '../../api/serverTime';
 import { GameSummary } from '../../components/booking/GameSummary';
 import { SlotPicker } from '../../components/slots/SlotPicker';
-import { useSlotAvailability } from '../../components/slots/useSlotAvailability';
+import type { SlotAvailability } from '../../components/slots/useSlotAvailability';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useMainNavigation } from '../../navigation/routes';
 import { useUserId } from '../../session/sessionContext';
@@ -16,7 +16,17 @@ import { Section } from '../../ui/Section';
 import { useToast } from '../../ui/Toast';
 import { RescheduleDialog } from './RescheduleDialog';
 
-export function RescheduleForm({ booking }: { booking: Booking }): ReactElement {
+interface RescheduleFormProps {
+  booking: Booking;
+  availability: SlotAvailability;
+  onSelectDate: (date: string) => void;
+}
+
+export function RescheduleForm({
+  booking,
+  availability,
+  onSelectDate,
+}: RescheduleFormProps): ReactElement {
   const { id: bookingId, slotId, status, startsAt, cancellationDeadline } = booking;
   const { timeZone } = booking.venue;
   const { t } = useTranslation();
@@ -24,9 +34,7 @@ export function RescheduleForm({ booking }: { booking: Booking }): ReactElement 
   const navigation = useMainNavigation();
   const showToast = useToast();
   const currentTime = useServerTime();
-  const [requestedDate, setRequestedDate] = useState(getLocalDate(startsAt, timeZone));
   const [targetSlot, setTargetSlot] = useState<Slot | null>(null);
-  const availability = useSlotAvailability(booking.room.id, timeZone, requestedDate);
   const isBooker = booking.userId === useUserId();
   const isMovable =
     isBooker && canRescheduleBooking(status, new Date(cancellationDeadline), currentTime);
@@ -76,7 +84,7 @@ export function RescheduleForm({ booking }: { booking: Booking }): ReactElement 
           timeZone={timeZone}
           ownSlotIds={[slotId]}
           fallbackAction={{ label: t('reschedule.keep'), onPress: openBooking }}
-          onSelectDate={setRequestedDate}
+          onSelectDate={onSelectDate}
           onSelectSlot={selectSlot}
         />
       </Section>

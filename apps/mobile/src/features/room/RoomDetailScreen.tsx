@@ -10,6 +10,8 @@ import { listPageItems } from '../../api/pageItems';
 import { useHiddenAuthorsQuery, useReviewsQuery } from '../../api/reviews';
 import { useRoomQuery } from '../../api/rooms';
 import { useSavedRoomPredicate } from '../../api/savedRooms';
+import { useSlotAlerts } from '../../api/slotAlerts';
+import { useCheckoutOpener } from '../../components/booking/useCheckoutOpener';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { SlotPicker } from '../../components/slots/SlotPicker';
 import { useSlotAvailability } from '../../components/slots/useSlotAvailability';
@@ -44,9 +46,11 @@ export function RoomDetailScreen({
   const { roomId, date, players, reviewedBookingId = null } = route.params;
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const openCheckout = useCheckoutOpener();
   const roomQuery = useRoomQuery(roomId);
   const { data: room, error } = roomQuery;
   const availability = useSlotAvailability(roomId, room?.venue.timeZone, date);
+  const slotAlerts = useSlotAlerts();
   const reviewsQuery = useReviewsQuery(roomId);
   const hiddenAuthors = useHiddenAuthorsQuery().data?.items ?? [];
   const bookings = listPageItems(useBookingListQuery('upcoming').data);
@@ -76,8 +80,8 @@ export function RoomDetailScreen({
     .filter(({ status }) => status === 'pending_payment')
     .map(({ slotId }) => slotId);
 
-  function openCheckout(slotId: string): void {
-    navigation.navigate('Checkout', { roomId, slotId, date: availability.selectedDate, players });
+  function selectSlot(slotId: string): void {
+    openCheckout({ roomId, slotId, date: availability.selectedDate, players });
   }
 
   function scrollToSlots(): void {
@@ -112,12 +116,13 @@ export function RoomDetailScreen({
               ownSlotIds={heldSlotIds}
               fallbackAction={exploreAction}
               onSelectDate={(selectedDate) => navigation.setParams({ date: selectedDate })}
-              onSelectSlot={({ id }) => openCheckout(id)}
+              onSelectSlot={({ id }) => selectSlot(id)}
             />
             <SlotAlertOffer
               key={availability.selectedDate}
               room={room}
               availability={availability}
+              alerts={slotAlerts}
               ownSlotIds={bookings.map(({ slotId }) => slotId)}
             />
           </Section>

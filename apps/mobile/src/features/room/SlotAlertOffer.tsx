@@ -1,11 +1,11 @@
-import { MINUTE_MS, type Room, type Slot } from '@escape-room/contract';
+import { MINUTE_MS, type Room, type Slot, type SlotAlert } from '@escape-room/contract';
 import Bell from 'lucide-react-native/icons/bell';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useServerTime } from '../../api/serverTime';
-import { useSlotAlertMutation, useSlotAlerts } from '../../api/slotAlerts';
+import { useSlotAlertMutation } from '../../api/slotAlerts';
 import { PushPermissionBanner } from '../../components/PushPermissionBanner';
 import type { SlotAvailability } from '../../components/slots/useSlotAvailability';
 import { useErrorTranslator } from '../../i18n/useErrorTranslator';
@@ -18,6 +18,7 @@ import { createThemedStyles, radius, spacing } from '../../ui/theme';
 interface SlotAlertOfferProps {
   room: Room;
   availability: SlotAvailability;
+  alerts: SlotAlert[];
   /** Slots of the player's own bookings, for which no alert is offered. */
   ownSlotIds: string[];
 }
@@ -26,6 +27,7 @@ interface SlotAlertOfferProps {
 export function SlotAlertOffer({
   room,
   availability,
+  alerts,
   ownSlotIds,
 }: SlotAlertOfferProps): ReactElement | null {
   const { t } = useTranslation();
@@ -34,9 +36,7 @@ export function SlotAlertOffer({
   const translateError = useErrorTranslator();
   const { selectedDate, slotsQuery } = availability;
   const { mutate: updateAlert, isPending, variables, error, reset } = useSlotAlertMutation();
-  const hasAlert = useSlotAlerts().some(
-    ({ roomId, date }) => roomId === room.id && date === selectedDate,
-  );
+  const hasAlert = alerts.some(({ roomId, date }) => roomId === room.id && date === selectedDate);
   const earliestStartMs =
     useServerTime(MINUTE_MS).getTime() + room.venue.minimumNoticeMinutes * MINUTE_MS;
 

@@ -25,7 +25,10 @@ export function FinishPayingButton({ booking }: { booking: Booking }): ReactElem
   async function resolvePayment(): Promise<Payment> {
     if (booking.latestPaymentId !== null) {
       const params = { id: booking.latestPaymentId };
-      const payment = await apiClient.sendRequest(paymentEndpoints.getPayment, { params });
+      const payment = await apiClient.sendRequest(paymentEndpoints.getPayment, {
+        params,
+        query: {},
+      });
       const isUsable = payment.status === 'pending' || payment.status === 'approved';
       if (isUsable && payment.checkoutUrl !== null && !payment.isCreditedToBalance) return payment;
     }

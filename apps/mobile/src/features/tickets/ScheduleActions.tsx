@@ -1,5 +1,5 @@
 import { bookingEndpoints, canRescheduleBooking, type Booking } from '@escape-room/contract';
-import { formatDateTime } from '@escape-room/i18n';
+import { formatDateTime, getLocalDate } from '@escape-room/i18n';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactElement } from 'react';
@@ -15,7 +15,7 @@ import { useErrorToast } from '../../ui/useErrorToast';
 
 /** Renders nothing unless the booking is confirmed and its game has not ended. */
 export function ScheduleActions({ booking }: { booking: Booking }): ReactElement | null {
-  const { id, status, endsAt, cancellationDeadline, venue } = booking;
+  const { id, status, startsAt, endsAt, cancellationDeadline, room, venue } = booking;
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useMainNavigation();
@@ -25,7 +25,7 @@ export function ScheduleActions({ booking }: { booking: Booking }): ReactElement
   const isBooker = booking.userId === useUserId();
   // The browser passes the file to the calendar; the iOS share sheet does not list Calendar.
   const calendarRequest = useApiMutation(bookingEndpoints.getCalendarUrl, {
-    onSuccess: ({ url }) => linkOpener.openUrl(url),
+    onSuccess: ({ url }) => linkOpener.openFileUrl(url),
     onError: showErrorToast,
   });
 
@@ -54,7 +54,13 @@ export function ScheduleActions({ booking }: { booking: Booking }): ReactElement
               'shortDateTime',
             ),
           })}
-          onPress={() => navigation.navigate('Reschedule', { bookingId: id })}
+          onPress={() =>
+            navigation.navigate('Reschedule', {
+              bookingId: id,
+              roomId: room.id,
+              date: getLocalDate(startsAt, venue.timeZone),
+            })
+          }
         />
       )}
     </>

@@ -13,7 +13,7 @@ const BACKGROUND_QUERY_OPTIONS = { subscribed: true };
 /** Keeps every upcoming ticket and its PDF on the device, whichever screen is open. */
 export function useOfflineTickets(): void {
   const queryClient = useQueryClient();
-  const { fileCache } = useDeviceServices();
+  const { fileCache, preloadPdfViewer } = useDeviceServices();
   const language = useLanguage();
   const loadFile = useBookingFileLoader();
   const { data, dataUpdatedAt, hasNextPage, isFetching, isError, fetchNextPage } =
@@ -39,11 +39,22 @@ export function useOfflineTickets(): void {
         if (isCancelled) return;
         await Promise.allSettled([loadFile(describePdf(booking, language))]);
       }
+      await Promise.allSettled([preloadPdfViewer?.()]);
     }
 
     void synchronizeFiles();
     return () => {
       isCancelled = true;
     };
-  }, [queryClient, fileCache, loadFile, language, isMutating, data, dataUpdatedAt, pastData]);
+  }, [
+    queryClient,
+    fileCache,
+    preloadPdfViewer,
+    loadFile,
+    language,
+    isMutating,
+    data,
+    dataUpdatedAt,
+    pastData,
+  ]);
 }
