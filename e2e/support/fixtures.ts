@@ -9,7 +9,8 @@ export { expect } from '@playwright/test';
 /** Monday at 12:00 in Argentina. It differs from the browser's clock, which the app must not use. */
 const INITIAL_SERVER_TIME = '2027-01-11T15:00:00Z';
 
-// The tests of a worker share one database, so each creates its own users, city and rooms.
+// The tests of a worker share one database, so each creates its own users, city and rooms, and
+// books through the API: a booking inserted directly fails the integrity check of a later test.
 export const test = baseTest.extend({
   hasDemoData: [false, { option: true, scope: 'worker' }],
   workerServer: [

@@ -1,5 +1,5 @@
 import { DEFAULT_PAGE_SIZE } from '@escape-room/contract';
-import { insertSlotBooking } from '../../apps/server/test/support/catalog';
+import { createConfirmedBooking } from '../../apps/server/test/support/bookings';
 import {
   createTestRoom,
   createTestSlot,
@@ -111,7 +111,7 @@ test('opens Checkout with the player count, and refreshes on return', async ({ p
   await page.getByRole('button', { name: '18:00 Today' }).click();
   await expect(page).toHaveURL(`/checkout/${room.id}/${slot.id}?date=2027-01-11&players=5`);
 
-  await insertSlotBooking(server, slot.id);
+  await createConfirmedBooking(server, { slot });
   await page.goBack();
   await expect(page.getByRole('article').getByRole('button')).toHaveText(['20:00Tomorrow']);
 });

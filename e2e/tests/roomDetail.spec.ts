@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { insertSlotBooking } from '../../apps/server/test/support/catalog';
+import {
+  createConfirmedBooking,
+  createPendingBooking,
+} from '../../apps/server/test/support/bookings';
 import {
   createTestRoom,
   createTestSlot,
@@ -39,7 +42,7 @@ test('opens on the first open date, marks taken times and suggests another date'
 }) => {
   const room = await createTestRoom(server);
   const bookedSlot = await createTestSlot(server, { room, startsAt: '2027-01-13T21:00Z' });
-  await insertSlotBooking(server, bookedSlot.id);
+  await createConfirmedBooking(server, { slot: bookedSlot });
   await createTestSlot(server, { room, startsAt: '2027-01-13T23:00Z' });
   const lateSlot = await createTestSlot(server, { room, startsAt: '2027-03-20T19:00Z' });
   await signIn(page, await createTestUser(server), `/rooms/${room.id}?date=2020-01-01&players=3`);
@@ -60,10 +63,7 @@ test('opens on the first open date, marks taken times and suggests another date'
 test('resumes the booking of a slot that the player holds', async ({ page, server }) => {
   const user = await createTestUser(server);
   const slot = await createTestSlot(server, { startsAt: '2027-01-13T21:00Z' });
-  const booking = await insertSlotBooking(server, slot.id, {
-    userId: user.id,
-    status: 'pending_payment',
-  });
+  const { booking } = await createPendingBooking(server, { user, slot });
   await signIn(page, user, `/rooms/${slot.roomId}?date=2027-01-13`);
   await page.getByRole('button', { name: '18:00 Yours' }).click();
   await expect(page).toHaveURL(`/bookings/${booking.id}`);
