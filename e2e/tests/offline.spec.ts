@@ -37,7 +37,7 @@ test('opens a cached PDF twice offline, without an earlier visit', async ({
   await openPdf(page, booking.qrPayload);
 });
 
-test('refuses a time offline, opens it after reconnecting, and loads no pdf.js', async ({
+test('blocks Checkout offline, opens it after reconnecting, and loads no pdf.js', async ({
   page,
   context,
   server,

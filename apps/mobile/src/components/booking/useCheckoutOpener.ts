@@ -3,7 +3,7 @@ import { useIsOnline } from '../../api/useIsOnline';
 import { useMainNavigation, type MainParamList } from '../../navigation/routes';
 import { useToast } from '../../ui/Toast';
 
-/** Offline it only shows a message: a browser would cache the failed import of Checkout's chunk. */
+/** Shows a toast instead while offline: a browser caches a failed import of Checkout's chunk. */
 export function useCheckoutOpener(): (params: MainParamList['Checkout']) => void {
   const { t } = useTranslation();
   const navigation = useMainNavigation();
