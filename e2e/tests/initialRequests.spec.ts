@@ -1,6 +1,8 @@
 import {
+  approvePayment,
   createConfirmedBooking,
   createPendingBooking,
+  payTestShare,
 } from '../../apps/server/test/support/bookings';
 import { createTestSlot, createTestUser } from '../../apps/server/test/support/factories';
 import { getButton, getVisibleText, signIn } from '../support/app';
@@ -36,4 +38,23 @@ test('Change time requests the slots without a booking response', async ({ page,
   const paths = await suspendRequests(page, server, /^\/(bookings|rooms)/);
   await signIn(page, user, getReschedulePath(booking));
   await expect.poll(() => paths).toContain(`/rooms/${booking.room.id}/slots`);
+});
+
+test('Tickets shows and updates an open group without a group request', async ({
+  page,
+  server,
+}) => {
+  const { user, group, payment } = await createPendingBooking(server, { shareCount: 2 });
+  const paths = await suspendRequests(page, server, /^\/groups/);
+  await signIn(page, user, '/tickets');
+  await expect(getButton(page, /0\/2 paid/)).toBeVisible();
+  await expect(getButton(page, 'Finish paying')).toBeVisible();
+
+  await approvePayment(server, payment.id);
+  await expect(getButton(page, /1\/2 paid/)).toBeVisible();
+  await expect(getButton(page, 'Finish paying')).toBeHidden();
+
+  await payTestShare(server, group);
+  await expect(getButton(page, /El Sótano.*Confirmed/)).toBeVisible();
+  expect(paths).toEqual([]);
 });

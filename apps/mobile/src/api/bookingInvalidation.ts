@@ -16,7 +16,7 @@ export const BOOKING_DEPENDENT_ENDPOINTS = [
   bookingEndpoints.listBookings,
   groupEndpoints.getGroup,
   groupEndpoints.getInvite,
-  groupEndpoints.listJoinedGroups,
+  groupEndpoints.listOpenGroups,
   catalogEndpoints.listOpenDates,
   catalogEndpoints.listSlots,
   catalogEndpoints.searchRooms,

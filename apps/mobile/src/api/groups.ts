@@ -14,8 +14,7 @@ import { getQueryKey } from './queryKeys';
 import { useApiMutation, type ApiMutationResult } from './useApiMutation';
 import { useApiQuery, type ApiQueryResult, type QueryOptions } from './useApiQuery';
 
-const { getGroup, getInvite, listJoinedGroups, joinGroup, payShare, remindMembers } =
-  groupEndpoints;
+const { getGroup, getInvite, listOpenGroups, joinGroup, payShare, remindMembers } = groupEndpoints;
 
 const OPEN_GROUP_POLLING_INTERVAL_MS = 4 * SECOND_MS;
 
@@ -56,12 +55,21 @@ export function useInviteQuery(token: string, isEnabled: boolean): ApiQueryResul
   );
 }
 
-export function useJoinedGroupsQuery(): ApiQueryResult<Page<Group>> {
-  return useApiQuery(
-    listJoinedGroups,
+/** Also stores each group under its own key, for useGroupQuery. */
+export function useOpenGroupsQuery(): ApiQueryResult<Page<Group>> {
+  const queryClient = useQueryClient();
+  const query = useApiQuery(
+    listOpenGroups,
     { query: { limit: MAX_PAGE_SIZE } },
-    { refetchInterval: ({ state }) => getPollingInterval(state.data?.items[0]) },
+    {
+      storeEmbeddedData: ({ items }) => items.forEach((group) => storeGroup(queryClient, group)),
+      refetchInterval: ({ state }) => getPollingInterval(state.data?.items[0]),
+    },
   );
+  useBookingInvalidation(
+    query.data?.items.map(({ id, paidShareCount }) => `${id}:${paidShareCount}`).join(),
+  );
+  return query;
 }
 
 /**

@@ -36,6 +36,6 @@ export const PERSISTED_ENDPOINTS: readonly PersistedEndpoint[] = [
   { endpoint: bookingEndpoints.getBooking, maxQueryCount: 200 },
   { endpoint: bookingEndpoints.getGameTotals, maxQueryCount: 1 },
   { endpoint: groupEndpoints.getGroup, maxQueryCount: 10 },
-  { endpoint: groupEndpoints.listJoinedGroups, maxQueryCount: 1 },
+  { endpoint: groupEndpoints.listOpenGroups, maxQueryCount: 1 },
   { endpoint: gameMasterEndpoints.listTodayBookings, maxQueryCount: 1, maxPageCount: 10 },
 ];

@@ -324,11 +324,11 @@ describe('deadline', () => {
 });
 
 describe('membership', () => {
-  it('shows the group to members only, and lists it until they pay', async () => {
-    const [{ group }, { group: laterGroup }] = [await createGroup(3), await createGroup(3)];
+  it('shows the group to members only, and lists it to each while it is open', async () => {
+    const { user: organiser, group, payment } = await createGroup(3);
+    const { group: laterGroup } = await createGroup(3);
     const member = await createTestUser(server);
-    const listJoinedGroups = async (query) =>
-      (await member.api.get(`/me/joined-groups?${query}`)).body;
+    const listOpenGroups = async (query) => (await member.api.get(`/me/open-groups?${query}`)).body;
     expectApiError(await member.api.get(`/groups/${group.id}`), 404, 'not_found');
     await requestMembership(member, group);
     clock.advanceTime(MINUTE_MS);
@@ -338,12 +338,21 @@ describe('membership', () => {
       availableShareCount: 2,
     });
 
-    const { items, nextCursor } = await listJoinedGroups('limit=1');
+    const { items, nextCursor } = await listOpenGroups('limit=1');
     expect(items).toEqual([await fetchGroup(member, group)]);
     const lastPage = { items: [{ id: laterGroup.id }], nextCursor: null };
-    expect(await listJoinedGroups(`cursor=${nextCursor}`)).toMatchObject(lastPage);
+    expect(await listOpenGroups(`cursor=${nextCursor}`)).toMatchObject(lastPage);
+    expect((await organiser.api.get('/me/open-groups')).body.items).toEqual([
+      await fetchGroup(organiser, group),
+    ]);
     await payTestShare(server, group, { user: member });
-    expect(await listJoinedGroups('')).toMatchObject(lastPage);
+    expect((await listOpenGroups('')).items).toMatchObject([
+      { id: group.id, paidShareCount: 1 },
+      { id: laterGroup.id },
+    ]);
+    await payTestShare(server, group);
+    await approvePayment(server, payment.id);
+    expect(await listOpenGroups('')).toMatchObject(lastPage);
   });
 
   it('returns 404 for an unknown token', async () => {

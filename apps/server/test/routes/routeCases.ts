@@ -384,7 +384,7 @@ export const ROUTE_CASES = {
 
   'GET /groups/:id': [OWNER_ONLY, createGroupRequest],
   'POST /groups/:id/reminders': [OWNER_ONLY, createGroupRequest],
-  'GET /me/joined-groups': [
+  'GET /me/open-groups': [
     OWN_DATA,
     async (server) => {
       const { caller, params } = await buildInviteRequest()(server);

@@ -73,10 +73,10 @@ export const groupEndpoints = {
     params: idParamsSchema,
     response: groupSchema,
   }),
-  listJoinedGroups: defineEndpoint({
+  listOpenGroups: defineEndpoint({
     method: 'GET',
-    path: '/me/joined-groups',
-    summary: 'List the open groups that the caller joined by invite and has not paid',
+    path: '/me/open-groups',
+    summary: 'List the open groups that the caller organised or joined',
     access: 'user',
     query: pageQuerySchema,
     response: createPageSchema(groupSchema),

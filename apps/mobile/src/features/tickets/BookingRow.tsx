@@ -1,7 +1,6 @@
-import type { Booking } from '@escape-room/contract';
+import type { Booking, Group } from '@escape-room/contract';
 import type { ReactElement } from 'react';
 import { useServerTime } from '../../api/serverTime';
-import { useGroupQuery } from '../../api/groups';
 import { CountdownBadge } from '../../components/booking/CountdownBadge';
 import { getBookingStatus } from '../../components/booking/currentStatus';
 import { useMainNavigation } from '../../navigation/routes';
@@ -10,18 +9,20 @@ import { FinishPayingButton } from './FinishPayingButton';
 import { OpenGroupRow } from './OpenGroupRow';
 import { TicketRow } from './TicketRow';
 
+interface BookingRowProps {
+  booking: Booking;
+  openGroup: Group | undefined;
+}
+
 function UnpaidBookingRow({
   booking,
+  openGroup,
   onPress,
-}: {
-  booking: Booking;
-  onPress: () => void;
-}): ReactElement {
+}: BookingRowProps & { onPress: () => void }): ReactElement {
   const { groupId, holdUntil } = booking;
-  const { data: group } = useGroupQuery(groupId);
   const status = getBookingStatus(booking, useServerTime());
   const isHeld = status === 'pending_payment' && holdUntil !== null;
-  if (isHeld && group) return <OpenGroupRow group={group} />;
+  if (isHeld && openGroup) return <OpenGroupRow group={openGroup} />;
   return (
     <TicketRow
       game={booking}
@@ -34,7 +35,7 @@ function UnpaidBookingRow({
   );
 }
 
-export function BookingRow({ booking }: { booking: Booking }): ReactElement {
+export function BookingRow({ booking, openGroup }: BookingRowProps): ReactElement {
   const navigation = useMainNavigation();
 
   function openDetail(): void {
@@ -42,7 +43,12 @@ export function BookingRow({ booking }: { booking: Booking }): ReactElement {
   }
 
   return booking.status === 'pending_payment' ? (
-    <UnpaidBookingRow key={booking.id} booking={booking} onPress={openDetail} />
+    <UnpaidBookingRow
+      key={booking.id}
+      booking={booking}
+      openGroup={openGroup}
+      onPress={openDetail}
+    />
   ) : (
     <TicketRow
       game={booking}

@@ -1,12 +1,14 @@
-import type { BookingPeriod } from '@escape-room/contract';
+import type { BookingPeriod, Group } from '@escape-room/contract';
 import TicketIcon from 'lucide-react-native/icons/ticket';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBookingListQuery } from '../../api/bookings';
-import { useJoinedGroupsQuery } from '../../api/groups';
+import { useOpenGroupsQuery } from '../../api/groups';
+import { findUserShare } from '../../components/booking/currentStatus';
 import { GameSkeleton } from '../../components/booking/GameSkeleton';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import type { TabScreenProps } from '../../navigation/routes';
+import { useUserId } from '../../session/sessionContext';
 import { Divider } from '../../ui/Divider';
 import { EmptyState } from '../../ui/EmptyState';
 import { PagedList } from '../../ui/PagedList';
@@ -17,12 +19,19 @@ import { OpenGroupRow } from './OpenGroupRow';
 
 const PERIODS: readonly BookingPeriod[] = ['upcoming', 'past'];
 
+/** The booking list omits the booking of a group in which userId is an unpaid member. */
+function isUnpaidMember(group: Group, userId: string): boolean {
+  return group.organiserId !== userId && findUserShare(group, userId)?.status !== 'paid';
+}
+
 export function TicketsScreen({ route, navigation }: TabScreenProps<'Tickets'>): ReactElement {
   const { t } = useTranslation();
+  const userId = useUserId();
   const period = route.params?.period === 'past' ? 'past' : 'upcoming';
   const bookingsQuery = useBookingListQuery(period);
-  const joinedGroupsQuery = useJoinedGroupsQuery();
-  const joinedGroups = period === 'upcoming' ? (joinedGroupsQuery.data?.items ?? []) : [];
+  const openGroupsQuery = useOpenGroupsQuery();
+  const openGroups = period === 'upcoming' ? (openGroupsQuery.data?.items ?? []) : [];
+  const unpaidGroups = openGroups.filter((group) => isUnpaidMember(group, userId));
 
   const emptyState = (
     <EmptyState
@@ -44,10 +53,15 @@ export function TicketsScreen({ route, navigation }: TabScreenProps<'Tickets'>):
       <PagedList
         key={period}
         query={bookingsQuery}
-        renderItem={(booking) => <BookingRow booking={booking} />}
+        renderItem={(booking) => (
+          <BookingRow
+            booking={booking}
+            openGroup={openGroups.find(({ id }) => id === booking.groupId)}
+          />
+        )}
         header={
           <>
-            {joinedGroups.map((group) => (
+            {unpaidGroups.map((group) => (
               <Fragment key={group.id}>
                 <OpenGroupRow group={group} />
                 <Divider />
@@ -55,7 +69,7 @@ export function TicketsScreen({ route, navigation }: TabScreenProps<'Tickets'>):
             ))}
           </>
         }
-        emptyState={joinedGroups.length > 0 ? <></> : emptyState}
+        emptyState={unpaidGroups.length > 0 ? <></> : emptyState}
         skeleton={<GameSkeleton />}
         Separator={Divider}
       />

@@ -5,7 +5,7 @@ import type { PaymentDependencies } from '../payments/PaymentDependencies';
 import { findInvite, getGroup, throwInviteNotFound } from './getGroup';
 import { registerInvitePage } from './invitePage';
 import { joinGroup } from './joinGroup';
-import { listJoinedGroups } from './listJoinedGroups';
+import { listOpenGroups } from './listOpenGroups';
 import { payShare } from './payShare';
 import { remindMembers } from './remindMembers';
 
@@ -16,8 +16,8 @@ export function registerGroupRoutes(
   registerEndpoint(server, groupEndpoints.getGroup, ({ caller, params }) =>
     getGroup(dependencies, caller.userId, params.id),
   );
-  registerEndpoint(server, groupEndpoints.listJoinedGroups, ({ caller, query }) =>
-    listJoinedGroups(dependencies, caller.userId, query),
+  registerEndpoint(server, groupEndpoints.listOpenGroups, ({ caller, query }) =>
+    listOpenGroups(dependencies, caller.userId, query),
   );
   registerEndpoint(server, groupEndpoints.remindMembers, ({ caller, params }) =>
     remindMembers(dependencies, caller.userId, params.id),
