@@ -387,3 +387,15 @@ describe('membership', () => {
     expectApiError(await requestReminder(user), 409, 'group_closed');
   });
 });
+
+it("includes the group, and not the booking, with a member's payment", async () => {
+  const { group } = await createPendingBooking(server, { shareCount: 2 });
+  const member = await createTestUser(server);
+  const {
+    body: { payment },
+  } = await member.api.post(`/invites/${group.inviteToken}/payments`, { applyBalance: false });
+  expect((await member.api.get(`/payments/${payment.id}?include=game`)).body).toEqual({
+    ...payment,
+    group: await fetchGroup(member, group),
+  });
+});
