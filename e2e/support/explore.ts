@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createTestVenue } from '../../apps/server/test/support/factories';
 
-/** Creates a venue in a city that no other test uses. */
+/** Creates a venue in a city that has no other venue. */
 export function createIsolatedVenue(server, overrides = {}) {
   return createTestVenue(server, { city: `Villa ${randomUUID().slice(0, 8)}`, ...overrides });
 }

@@ -141,15 +141,6 @@ test('a link survives a reload and sign-up, and Back leads to the tabs', async (
 });
 
 test.describe('Google sign-in', () => {
-  // The fake has one identity, so each test first detaches it from any earlier account.
-  test.beforeEach(({ server }) =>
-    server.database
-      .updateTable('users')
-      .set({ email: createEmail(), googleSubject: null })
-      .where('email', '=', FAKE_GOOGLE_EMAIL)
-      .execute(),
-  );
-
   test('asks a new account to accept the terms', async ({ page }) => {
     await page.goto('/profile');
     await page.getByRole('button', { name: 'Continue with Google' }).click();

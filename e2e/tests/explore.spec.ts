@@ -183,7 +183,7 @@ test('shows and filters cached cards while the API is unreachable', async ({
 test('mounts at most 30 cards while it pages through 2,000 rooms', async ({ page, server }) => {
   const venue = await createIsolatedVenue(server);
   const room = await createTestRoom(server, { venue, active: false });
-  // Negative ratings fix the order, and sort these rooms after those of other tests.
+  // Distinct ratings fix the order.
   await server.pool.query(
     `INSERT INTO rooms (room_key, name, rating_avg, venue_id, city, type, description_es,
        description_en, difficulty, duration_min, min_players, max_players, price_per_player_cents,
