@@ -207,7 +207,8 @@ test('mounts at most 30 cards while it pages through 2,000 rooms', async ({ page
   await page.mouse.move(195, 500);
   async function scrollAndGetRoomNumber() {
     await page.mouse.wheel(0, 3000);
-    return Number(/#(\d+)#/.exec((await listRowTexts(page))[0])[1]);
+    // The first row can be a cell that stays mounted, far above the viewport, until it is recycled.
+    return Number(/#(\d+)#/.exec((await listRowTexts(page)).at(-1))[1]);
   }
   await expect
     .poll(scrollAndGetRoomNumber, { intervals: [50], timeout: 0 })
