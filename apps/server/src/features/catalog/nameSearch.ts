@@ -15,13 +15,15 @@ export function buildNameMatchSql(searchTextSql: string): string {
 
 const SEARCH_TEXT_SQL = '(SELECT $1::text)';
 
-const selectMatchingRooms = definePreparedQuery<[searchText: string], { id: string }>(
+const selectMatchIds = definePreparedQuery<[searchText: string], { ids: string[] }>(
   'select_rooms_matching_name',
-  `SELECT id FROM rooms
-   WHERE active
-     AND list_ngrams(search_text, 1) @> (SELECT list_ngrams(normalize_name(${SEARCH_TEXT_SQL}), 3))
-     AND ${buildNameMatchSql(SEARCH_TEXT_SQL)}
-   LIMIT ${MAX_SELECTIVE_MATCH_COUNT + 1}`,
+  `SELECT coalesce(json_agg(id), '[]') AS ids FROM (
+     SELECT id FROM rooms
+     WHERE active
+       AND list_ngrams(search_text, 1) @> (SELECT list_ngrams(normalize_name(${SEARCH_TEXT_SQL}), 3))
+       AND ${buildNameMatchSql(SEARCH_TEXT_SQL)}
+     LIMIT ${MAX_SELECTIVE_MATCH_COUNT + 1}
+   ) AS matches HAVING count(*) <= ${MAX_SELECTIVE_MATCH_COUNT}`,
 );
 
 /** Returns the matching rooms' ids, or undefined if there are over MAX_SELECTIVE_MATCH_COUNT. */
@@ -29,6 +31,6 @@ export async function findSelectiveMatchIds(
   database: Database,
   searchText: string,
 ): Promise<string[] | undefined> {
-  const rows = await selectMatchingRooms(database, searchText);
-  return rows.length > MAX_SELECTIVE_MATCH_COUNT ? undefined : rows.map(({ id }) => id);
+  const [row] = await selectMatchIds(database, searchText);
+  return row?.ids;
 }
